@@ -38,6 +38,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2024: true },
+  parserOptions: { ecmaVersion: 'latest' },
   globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['!.*.cjs', '/build/', '/coverage/', '/test-results/'],
   settings: {
