@@ -110,7 +110,11 @@ module.exports = {
       ],
       env: { node: true },
     },
-    { files: ['dev/preview/**', 'e2e/**'], env: { browser: true } },
+    {
+      files: ['dev/preview/**', 'dev/stand-ins/**', 'e2e/**'],
+      env: { browser: true },
+      globals: { previewDevice: 'readonly' },
+    },
     { files: ['test/**'], env: { jest: true } },
   ],
 };
