@@ -1,0 +1,10 @@
+export function createFakeMailer() {
+  const messages = [];
+
+  return {
+    messages,
+    async sendMail(message) {
+      messages.push(message);
+    },
+  };
+}
