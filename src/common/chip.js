@@ -1,0 +1,68 @@
+import { ScrollView } from 'react-native';
+import { Icon } from './icon.js';
+import { Text } from './text.js';
+import { createThemedStyles, SIZES, SPACING } from './theme.js';
+import { Touchable } from './touchable.js';
+
+const CHIP_HEIGHT = 36;
+const HIT_SLOP = (SIZES.touchTarget - CHIP_HEIGHT) / 2;
+
+export function Chip({ label, icon, isSelected = false, ...props }) {
+  const styles = useStyles();
+  const color = isSelected ? 'inverseText' : 'text';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      hitSlop={HIT_SLOP}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant="detailStrong" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** `isInset` extends the row through the padding of its parent, to the screen's edges. */
+export function ChipRow({ isInset = false, style, children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, isInset && styles.insetRow, style]}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: CHIP_HEIGHT,
+    paddingHorizontal: 14,
+    borderRadius: CHIP_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: {
+    borderColor: colors.inverseSurface,
+    backgroundColor: colors.inverseSurface,
+  },
+  row: { flexGrow: 0, flexShrink: 0 },
+  insetRow: { marginHorizontal: -SPACING.lg },
+  rowContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: HIT_SLOP,
+  },
+}));

@@ -1,0 +1,179 @@
+import { ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { KeyboardSafeView } from './keyboard-safe-view.js';
+import { Scrim } from './scrim.js';
+import { Text } from './text.js';
+import {
+  ANIMATION_DURATION_MS,
+  createThemedStyles,
+  RADIUS,
+  SIZES,
+  SPACING,
+} from './theme.js';
+
+const SLIDE_IN = SlideInDown.duration(ANIMATION_DURATION_MS);
+const SLIDE_OUT = SlideOutDown.duration(ANIMATION_DURATION_MS);
+const DISMISS_DISTANCE = 80;
+
+/** With `isScrollable` false the sheet takes its full height, for a virtualized list. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  label = title,
+  footer,
+  isScrollable = true,
+  onClose,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dismissSheet = () => onClose();
+  const { gesture, dragStyle } = useDismissGesture(dismissSheet);
+  const heightStyle = isScrollable ? styles.contentHeight : styles.fullHeight;
+
+  return (
+    <>
+      <Scrim onDismiss={dismissSheet} />
+      <KeyboardSafeView
+        style={[styles.window, { paddingTop: insets.top + SPACING.xxl }]}
+      >
+        <Animated.View
+          entering={SLIDE_IN}
+          exiting={SLIDE_OUT}
+          style={[styles.column, heightStyle]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={dismissSheet}
+            style={[
+              styles.sheet,
+              heightStyle,
+              { paddingBottom: insets.bottom },
+              dragStyle,
+            ]}
+          >
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                {Boolean(title) && (
+                  <SheetHeading
+                    title={title}
+                    subtitle={subtitle}
+                    leading={leading}
+                  />
+                )}
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fullHeight}>{children}</View>
+            )}
+            {footer && <View style={styles.content}>{footer}</View>}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardSafeView>
+    </>
+  );
+}
+
+function SheetHeading({ title, subtitle, leading }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      {leading}
+      <View style={styles.headingTexts}>
+        <Text role="heading" variant="header" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="detail" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function useDismissGesture(onDismiss) {
+  const offset = useSharedValue(0);
+  const gesture = usePanGesture({
+    onUpdate: event => {
+      'worklet';
+      offset.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: () => {
+      'worklet';
+      if (offset.get() > DISMISS_DISTANCE) {
+        scheduleOnRN(onDismiss);
+      } else {
+        offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+      }
+    },
+  });
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+  return { gesture, dragStyle };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  window: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+  },
+  contentHeight: { flexShrink: 1 },
+  fullHeight: { flex: 1 },
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  headingTexts: { flex: 1 },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+}));

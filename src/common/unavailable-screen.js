@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { Screen } from './screen.js';
+import { EmptyState } from './states.js';
+
+/** Replaces a screen whose record was deleted or is no longer shared with the user. */
+export function UnavailableScreen({
+  title,
+  heading,
+  message = 'It was deleted, or it is no longer shared with you.',
+}) {
+  const navigation = useNavigation();
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="archive-off-outline"
+        title={heading}
+        message={message}
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}
