@@ -1,0 +1,80 @@
+import { canEditInventory } from './access.js';
+import { changeSchema } from './change-schema.js';
+import { MAX_BATCH_CHANGE_COUNT } from './changes.js';
+import {
+  checkOrganizerConstraints,
+  checkPhotoConstraints,
+} from './group-constraints.js';
+import { reconcileLayouts } from './layout-changes.js';
+import { applyDelete, applyRestore, applyUpsert } from './record-changes.js';
+import { RefusalError } from './refusals.js';
+import {
+  applyAdjustment,
+  applyCount,
+  applyMove,
+  applyRemoval,
+} from './stock-changes.js';
+import { createWriteBuffer } from './write-buffer.js';
+
+const CHANGE_HANDLERS = {
+  upsert: applyUpsert,
+  delete: applyDelete,
+  restore: applyRestore,
+  adjustQuantity: applyAdjustment,
+  setQuantity: applyCount,
+  moveQuantity: applyMove,
+  removePlacement: applyRemoval,
+};
+
+function parseChange(change) {
+  const { data, error } = changeSchema.safeParse(change);
+  if (error) {
+    // Deeper path segments are custom field names, which Firestore may reject.
+    const path = error.issues[0].path.slice(0, 2).join('.');
+    throw new RefusalError('invalid-change', { path });
+  }
+  return data;
+}
+
+function computeWrites(reader, group, context) {
+  if (!canEditInventory(context.role)) {
+    throw new RefusalError('access-denied');
+  }
+  if (group.changes.length > MAX_BATCH_CHANGE_COUNT) {
+    throw new RefusalError('too-many-changes');
+  }
+  const transaction = {
+    ...createWriteBuffer(reader),
+    groupId: `${context.userId}_${group.queueId}_${group.sequence}`,
+    userId: context.userId,
+    timestamp: group.updatedAt,
+  };
+  for (const change of group.changes.map(parseChange)) {
+    CHANGE_HANDLERS[change.op](transaction, change);
+  }
+  checkOrganizerConstraints(transaction, context);
+  checkPhotoConstraints(transaction);
+  reconcileLayouts(transaction);
+  return transaction.listWrites();
+}
+
+/**
+ * Applies all changes of `group` or none, without modifying `reader`. The app runs
+ * it to show pending edits, and the server to commit them.
+ *
+ * @param reader One inventory, tombstones included: `getRecord(table, id)` and
+ *   `listRecords(table, field?, value?)`.
+ * @param group `{ queueId, sequence, updatedAt, changes }`
+ * @param context `{ userId, role, organizerLimit }`
+ * @returns `{ writes: [{ table, record }] }` or `{ refusal: { code, ...details } }`
+ */
+export function applyChangeGroup(reader, group, context) {
+  try {
+    return { writes: computeWrites(reader, group, context) };
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      return { refusal: error.refusal };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,47 @@
+/** The tables that every device stores a copy of. */
+export const REPLICATED_TABLES = [
+  'organizers',
+  'drawers',
+  'categories',
+  'items',
+  'placements',
+  'itemPhotos',
+];
+
+/** How long a deleted record keeps its content and can be restored. */
+export const RETENTION_DAY_COUNT = 30;
+export const RETENTION_PERIOD_MS = RETENTION_DAY_COUNT * 24 * 60 * 60 * 1000;
+
+/** True when `record` exists and is not a tombstone. */
+export function isActive(record) {
+  return record?.deletedAt === null;
+}
+
+export function createRecord(id, fields, timestamp) {
+  return {
+    id,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    deletedAt: null,
+    ...fields,
+  };
+}
+
+/**
+ * Last writer wins per field, and a tie goes to `fields`. To keep records small,
+ * `fieldTimestamps` holds only the fields written after `createdAt`.
+ */
+export function mergeFields(record, fields, timestamp) {
+  const mergedRecord = {
+    ...record,
+    updatedAt: Math.max(record.updatedAt, timestamp),
+    fieldTimestamps: { ...record.fieldTimestamps },
+  };
+  for (const [name, value] of Object.entries(fields)) {
+    if (timestamp >= (record.fieldTimestamps?.[name] ?? record.createdAt)) {
+      mergedRecord[name] = value;
+      mergedRecord.fieldTimestamps[name] = timestamp;
+    }
+  }
+  return mergedRecord;
+}
