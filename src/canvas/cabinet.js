@@ -1,0 +1,169 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  GestureDetector,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import clamp from 'lodash/clamp.js';
+
+import { SPACING } from '../common/theme.js';
+import { CabinetCanvas } from './cabinet-canvas.js';
+import {
+  fitGeometry,
+  getDrawerRect,
+  getNearestCell,
+  scaleGeometry,
+} from './cabinet-geometry.js';
+import { hasRoomForLabel, MAX_DRAWER_FONT_SCALE } from './drawer-detail.js';
+import { DrawerLayer } from './drawer-layer.js';
+import { useCabinetZoom } from './use-cabinet-zoom.js';
+import { useDragSelection } from './use-drag-selection.js';
+import { useDrawerPress } from './use-drawer-press.js';
+import { getContentPoint } from './zoom-transform.js';
+
+// At the maximum scale, one cell has room for a 40-character label.
+const ZOOMED_CELL_SIZE = { width: 104, height: 76 };
+
+function getZoomLimits(grid, viewport) {
+  const margin = SPACING.lg;
+  const content = fitGeometry(grid, {
+    width: viewport.width - 2 * margin,
+    height: viewport.height - 2 * margin,
+  });
+  const requiredScale = Math.max(
+    ZOOMED_CELL_SIZE.width / content.cellWidth,
+    ZOOMED_CELL_SIZE.height / content.cellHeight,
+  );
+  return { viewport, content, margin, maxScale: clamp(requiredScale, 2, 6) };
+}
+
+function ZoomableCabinet({
+  layout,
+  viewport,
+  onDrawerPress,
+  onDragSelect,
+  ...layerProps
+}) {
+  const { rowCount, colCount, cellAspectRatio, drawers } = layout;
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_DRAWER_FONT_SCALE,
+  );
+  const limits = useMemo(
+    () => getZoomLimits({ rowCount, colCount, cellAspectRatio }, viewport),
+    [rowCount, colCount, cellAspectRatio, viewport],
+  );
+  const zoom = useCabinetZoom(limits, onDragSelect ? 2 : 1);
+  const { transform, layoutScale } = zoom;
+  const geometry = useMemo(
+    () => scaleGeometry(limits.content, layoutScale),
+    [limits, layoutScale],
+  );
+
+  // Waiting for a second tap delays the first, so only dense grids pay for it.
+  const isDense = drawers.some(
+    drawer =>
+      !hasRoomForLabel(getDrawerRect(limits.content, drawer), fontScale),
+  );
+  const toggleZoom = drawer =>
+    zoom.toggleZoom(getDrawerRect(limits.content, drawer));
+  const pressHandlers = useDrawerPress({
+    onTap: onDrawerPress,
+    onDoubleTap: isDense || zoom.isZoomed ? toggleZoom : null,
+  });
+  const dragGesture = useDragSelection({
+    drawers,
+    onDragSelect,
+    getCellAtPoint: point =>
+      getNearestCell(
+        layout,
+        limits.content,
+        getContentPoint(point, transform.get(), limits),
+      ),
+  });
+  const gesture = useSimultaneousGestures(
+    zoom.pinchGesture,
+    zoom.panGesture,
+    dragGesture,
+  );
+
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: transform.value.x },
+      { translateY: transform.value.y },
+      { scale: transform.value.scale },
+    ],
+  }));
+  // The inverse scale commits together with the larger layout, so nothing jumps.
+  const layoutStyle = {
+    width: geometry.width,
+    height: geometry.height,
+    transform: [{ scale: 1 / layoutScale }],
+  };
+  const sharedProps = { drawers, geometry, fontScale };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={styles.viewport} collapsable={false}>
+        <CabinetCanvas
+          {...sharedProps}
+          viewport={viewport}
+          transform={transform}
+          layoutScale={layoutScale}
+        />
+        <Animated.View style={zoomStyle}>
+          <View style={layoutStyle}>
+            <DrawerLayer
+              {...sharedProps}
+              {...layerProps}
+              pressHandlers={pressHandlers}
+            />
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/**
+ * Draws `layout` to scale in the space of its parent.
+ *
+ * - `getDrawerStatus(drawer)` returns `{ itemCount, alertText, isDisabled }`.
+ * - `highlightedDrawerId` and the set `matchingDrawerIds` dim the other drawers.
+ * - `selectedDrawerIds` is a set. `onDragSelect(drawers)` enables drag selection,
+ *   and panning then takes two fingers.
+ */
+export function Cabinet(props) {
+  const windowSize = useWindowDimensions();
+  const [viewport, setViewport] = useState(null);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen that is detached from the stack reports an empty layout.
+    if (layout.width > 0) {
+      setViewport({ width: layout.width, height: layout.height });
+    }
+  }
+
+  return (
+    <View
+      style={[styles.container, !viewport && styles.unmeasured]}
+      onLayout={handleLayout}
+    >
+      <ZoomableCabinet {...props} viewport={viewport ?? windowSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  viewport: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});
