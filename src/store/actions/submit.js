@@ -1,0 +1,91 @@
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import { enqueueGroup } from '../../sync/local-data.js';
+import { selectRecord } from '../selectors.js';
+
+// An edit has at most three changes, so this many fit one group.
+const MAX_GROUP_EDIT_COUNT = 100;
+
+function reportRefusal(session, refusal) {
+  session.store.setState({ localRefusal: refusal });
+  return { refusal };
+}
+
+/** The result of an action whose record was deleted or is no longer shared. */
+export function refuseMissingRecord(session, table) {
+  return reportRefusal(session, { code: 'record-not-found', table });
+}
+
+/**
+ * Queues each `{ ownerId, description, changes }` as one group, with one screen
+ * update for all. Returns `{ refusal }` or `{}` per group; the caller reports
+ * the refusals.
+ */
+export function submitChangeGroups(session, groups) {
+  const { localData, inventory, store, sync } = session;
+  const results = groups.map(group => enqueueGroup(localData, group));
+  for (const replica of inventory.listReplicas()) {
+    const writes = results
+      .filter(result => result.replica === replica)
+      .flatMap(result => result.writes);
+    inventory.publishWrites(replica, writes);
+  }
+  store.setState({ pendingCount: localData.queue.getPendingCount() });
+  sync.requestSync();
+  return results.map(({ refusal }) => (refusal ? { refusal } : {}));
+}
+
+function submitReversibleGroups(session, groups) {
+  const failure = submitChangeGroups(session, groups).find(
+    result => result.refusal,
+  );
+  if (failure) {
+    return reportRefusal(session, failure.refusal);
+  }
+  if (!groups.every(group => group.undoChanges)) {
+    return {};
+  }
+  const undoGroups = groups.map(({ ownerId, description, undoChanges }) => ({
+    ownerId,
+    description: `Undo: ${description}`,
+    changes: undoChanges,
+  }));
+  return { undo: () => submitReversibleGroups(session, undoGroups) };
+}
+
+/**
+ * Queues one user action, `{ ownerId, description, changes, undoChanges? }`.
+ * `description` names it if the server refuses it. Returns `{ undo? }`, or
+ * `{ refusal }`, which the app shows to the user.
+ */
+export function submitChanges(session, group) {
+  return submitReversibleGroups(session, [group]);
+}
+
+/** Submits the group that `createGroup(record)` returns to the record's owner. */
+export function submitRecordChanges(session, table, recordId, createGroup) {
+  const record = selectRecord(session.inventory, table, recordId);
+  if (!record) {
+    return refuseMissingRecord(session, table);
+  }
+  return submitChanges(session, {
+    ownerId: record.ownerId,
+    ...createGroup(record),
+  });
+}
+
+/**
+ * Submits one action on several items, `{ item, changes, undoChanges }` each,
+ * in as few groups as their owners and the size limit allow.
+ */
+export function submitItemEdits(session, verb, edits) {
+  const groups = Object.values(groupBy(edits, 'item.ownerId'))
+    .flatMap(ownerEdits => chunk(ownerEdits, MAX_GROUP_EDIT_COUNT))
+    .map(groupEdits => ({
+      ownerId: groupEdits[0].item.ownerId,
+      description: `${verb} ${groupEdits.map(({ item }) => `“${item.name}”`).join(', ')}`,
+      changes: groupEdits.flatMap(edit => edit.changes),
+      undoChanges: groupEdits.flatMap(edit => edit.undoChanges),
+    }));
+  return submitReversibleGroups(session, groups);
+}

@@ -1,0 +1,65 @@
+import noop from 'lodash/noop.js';
+import { startDocumentListeners } from './document-listeners.js';
+import { openRemote } from './remote.js';
+import { createSerialLoop } from './serial-loop.js';
+import { runSyncPass } from './sync-pass.js';
+
+/** Decides when the sync loop runs. Requests are ignored while it is stopped. */
+export function createSyncController(localData, services) {
+  const { store } = localData.state;
+  const currentShareIds = new Set();
+  let loop = null;
+
+  /** Resolves when the loop is idle. A failure shows in `failedAttemptCount`. */
+  async function requestSync() {
+    await loop?.requestPass();
+  }
+
+  /** Like `requestSync`, and downloads the organizers shared with the user too. */
+  function refreshShares() {
+    currentShareIds.clear();
+    return requestSync();
+  }
+
+  async function runPassWhenReady(remote) {
+    const { access, isOnline } = store.getState();
+    if (access && isOnline) {
+      await runSyncPass(localData, remote, currentShareIds);
+      store.setState({ lastSyncError: null, failedAttemptCount: 0 });
+    }
+  }
+
+  function handleNetworkChange(isOnline) {
+    store.setState({ isOnline });
+    refreshShares();
+  }
+
+  function handleAppStateChange(appState) {
+    if (appState === 'active') {
+      refreshShares();
+    }
+  }
+
+  function startSync({ onAccessDenied = noop } = {}) {
+    const remote = openRemote(services);
+    loop = createSerialLoop({
+      runPass: () => runPassWhenReady(remote),
+      onError: (lastSyncError, failedAttemptCount) =>
+        store.setState({ lastSyncError, failedAttemptCount }),
+    });
+    const stopFunctions = [
+      loop.stopLoop,
+      remote.closeRemote,
+      services.network.subscribe(handleNetworkChange),
+      services.appState.subscribe(handleAppStateChange),
+      startDocumentListeners(localData, {
+        database: services.database,
+        requestSync,
+        onAccessDenied,
+      }),
+    ];
+    return () => stopFunctions.forEach(stop => stop());
+  }
+
+  return { startSync, requestSync, refreshShares };
+}
