@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 import { findProduct, PRODUCTS } from '#domain/products';
 import { createEmitter } from '../../src/services/emitter.js';
 
-const STORE_ID = 'test-store';
 const SUBSCRIPTION_KEY = 'subscription';
 const MONTH_COUNTS = { month: 1, year: 12 };
 const PRICES = {
@@ -35,9 +34,7 @@ export function createFakeBilling({
 
   function getPurchase() {
     const receipt = storage.getString(SUBSCRIPTION_KEY);
-    return receipt
-      ? { ...JSON.parse(receipt), storeId: STORE_ID, receipt }
-      : null;
+    return receipt ? { ...JSON.parse(receipt), receipt } : null;
   }
 
   function saveSubscription({ productId, accountToken, expiresAt }) {
@@ -65,7 +62,7 @@ export function createFakeBilling({
   }
 
   return {
-    storeId: STORE_ID,
+    storeId: 'test-store',
     getOffers: async () => PRODUCTS.map(createOffer),
     async purchasePlan(request) {
       const status = await confirmPurchase(

@@ -13,3 +13,16 @@ export const PRODUCTS = [
 export function findProduct(productId) {
   return PRODUCTS.find(product => product.productId === productId) ?? null;
 }
+
+/** A lower rank is a higher plan. */
+export function getProductRank(productId) {
+  return PRODUCTS.indexOf(findProduct(productId));
+}
+
+/** Both stores start a downgrade at the next renewal. */
+export function isDowngrade(oldProductId, newProductId) {
+  return (
+    findProduct(oldProductId).plan !== findProduct(newProductId).plan &&
+    getProductRank(newProductId) > getProductRank(oldProductId)
+  );
+}

@@ -1,0 +1,76 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, BackHandler, Linking, NativeModules } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import {
+  getCountry,
+  getLocales,
+  getNumberFormatSettings,
+} from 'react-native-localize';
+import { isSystemSheetOpen } from './system-sheets.js';
+
+const HAPTIC_TYPES = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+};
+
+function subscribeToEvent(source, eventName, listener) {
+  const subscription = source.addEventListener(eventName, listener);
+  return () => subscription.remove();
+}
+
+export function createNetwork() {
+  // NetInfo would otherwise poll a Google URL to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    // `isConnected` is null until the system has determined it.
+    subscribe: listener =>
+      NetInfo.addEventListener(({ isConnected }) =>
+        listener(isConnected !== false),
+      ),
+  };
+}
+
+export const appState = {
+  getState: () => AppState.currentState,
+  subscribe: listener => subscribeToEvent(AppState, 'change', listener),
+  isSystemSheetOpen,
+};
+
+export const backHandler = {
+  subscribe: listener =>
+    subscribeToEvent(BackHandler, 'hardwareBackPress', listener),
+};
+
+export const haptics = { trigger: type => trigger(HAPTIC_TYPES[type]) };
+
+export const links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe: listener =>
+    subscribeToEvent(Linking, 'url', ({ url }) => listener(url)),
+  openUrl: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};
+
+export const locale = {
+  getRegion: () => getCountry(),
+  getLanguageTag: () => getLocales()[0].languageTag,
+  getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
+};
+
+export const privacyScreen = {
+  setEnabled: isEnabled => NativeModules.PrivacyScreen.setEnabled(isEnabled),
+};
+
+export const globalErrors = {
+  subscribe(listener) {
+    const defaultHandler = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+      // The default handler logs `error`, and ends the process if it is fatal.
+      defaultHandler(error, false);
+      listener(error, isFatal);
+    });
+    return () => ErrorUtils.setGlobalHandler(defaultHandler);
+  },
+};
