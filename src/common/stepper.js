@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
-import { formatNumber, parseNumber } from './formatting.js';
+import { formatNumber } from './formatting.js';
 import { IconButton } from './icon-button.js';
+import { createIntegerSchema } from './number-schemas.js';
 import { useServices } from './services-context.js';
 import { Text } from './text.js';
 import { createThemedStyles, RADIUS, SIZES } from './theme.js';
@@ -95,14 +95,6 @@ export function Stepper({
 
 function StepButton({ onRepeat, onRelease, ...props }) {
   return <IconButton {...props} {...usePressRepeat({ onRepeat, onRelease })} />;
-}
-
-function createIntegerSchema(min, max) {
-  const error = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
-  return z
-    .string()
-    .transform(text => parseNumber(text))
-    .pipe(z.int(error).min(min, error).max(max, error));
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

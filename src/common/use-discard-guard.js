@@ -6,23 +6,30 @@ import { useOverlays } from './use-overlays.js';
  * Asks before the screen closes while `hasChanges` is true. Returns a function
  * that disables the guard, for the navigation that follows a save.
  */
-export function useDiscardGuard(hasChanges, dialogProps) {
+export function useDiscardGuard(
+  hasChanges,
+  { onDiscard, ...dialogProps } = {},
+) {
   const navigation = useNavigation();
   const { showConfirmation } = useOverlays();
   const isExitAllowedRef = useRef(false);
 
+  function confirmDiscard() {
+    return showConfirmation({
+      title: 'Discard your changes?',
+      message: 'What you changed here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+      ...dialogProps,
+    });
+  }
+
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldExit =
-      isExitAllowedRef.current ||
-      (await showConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you changed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-        ...dialogProps,
-      }));
-    if (shouldExit) {
+    if (isExitAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
