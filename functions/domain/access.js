@@ -3,6 +3,7 @@ export function createDefaultAccess(userId) {
   return {
     ownerIds: [userId],
     shares: [],
+    invitations: [],
     displayNames: {},
     secondFactorId: null,
   };

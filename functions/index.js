@@ -1,0 +1,23 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createFunctions } from './src/create-functions.js';
+import { createOutsideServices, SECRET_KEYS } from './src/outside-services.js';
+import { createFirestoreMediaStore } from './src/photos/firestore-media-store.js';
+
+initializeApp();
+
+export const {
+  accounts,
+  commitChanges,
+  eraseExpiredRecords,
+  lookUpBarcode,
+  media,
+  photoSearch,
+} = createFunctions({
+  secrets: SECRET_KEYS,
+  firestore: getFirestore(),
+  auth: getAuth(),
+  mediaStore: createFirestoreMediaStore(getFirestore()),
+  ...createOutsideServices(process.env),
+});
