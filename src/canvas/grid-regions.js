@@ -45,3 +45,8 @@ export function findIntersectingDrawers(drawers, region) {
       region.col < drawer.col + drawer.colSpan,
   );
 }
+
+/** Tests the top-left cell of a region. */
+export function isOutsideGrid({ row, col }, { rowCount, colCount }) {
+  return row >= rowCount || col >= colCount;
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DrawerLocator } from '../canvas/drawer-locator.js';
+import { IconTile } from '../common/icon-tile.js';
+import { Row } from '../common/row.js';
+import { Text } from '../common/text.js';
+import { SPACING } from '../common/theme.js';
+import { DrawerAddressTag } from './drawer-address-tag.js';
+import { getDrawerTitle } from './drawer-names.js';
+
+export const UNSORTED_ICON = 'tray-full';
+const LOCATOR_SIZE = 46;
+
+/** A row that shows `drawer` in its cabinet. A `null` drawer is Unsorted. */
+export function LocationRow({
+  drawer,
+  title = getDrawerTitle(drawer),
+  subtitle = drawer?.organizer.name ?? 'Not in a drawer yet',
+  ...rowProps
+}) {
+  return (
+    <Row
+      {...rowProps}
+      leading={
+        drawer ? (
+          <DrawerLocator
+            layout={drawer.organizer}
+            drawer={drawer}
+            size={LOCATOR_SIZE}
+          />
+        ) : (
+          <IconTile icon={UNSORTED_ICON} size={LOCATOR_SIZE} />
+        )
+      }
+      title={
+        <View style={styles.titleLine}>
+          {drawer && <DrawerAddressTag address={drawer.address} />}
+          <Text variant="title" style={styles.title}>
+            {title}
+          </Text>
+        </View>
+      }
+      subtitle={subtitle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
+});
