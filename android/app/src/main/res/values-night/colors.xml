@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#8CC2F5</color>
+</resources>
