@@ -1,0 +1,47 @@
+import noop from 'lodash/noop.js';
+import { useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { OverlayProvider } from '../../common/overlay-host.js';
+import { ScreenBannerContext } from '../../common/screen.js';
+import { useBackHandler } from '../../common/use-back-handler.js';
+
+/**
+ * Shows `cover` in place of `children` unless it is null. The children stay
+ * mounted and laid out, so routes, drafts and scroll offsets are kept.
+ */
+export function ScreenCover({ cover, children }) {
+  const isCovered = cover !== null;
+  return (
+    <View style={styles.layer}>
+      <View
+        style={[styles.layer, isCovered && styles.hidden]}
+        aria-hidden={isCovered}
+        collapsable={false}
+      >
+        {children}
+      </View>
+      {isCovered && (
+        <View style={StyleSheet.absoluteFill}>
+          <InputBlocker />
+          <ScreenBannerContext value={null}>
+            <OverlayProvider>{cover}</OverlayProvider>
+          </ScreenBannerContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Keeps the keyboard and Android Back from reaching the covered screen. */
+function InputBlocker() {
+  useBackHandler(true, noop);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,13 @@
+import { useSignOut } from '../../components/use-sign-out.js';
+import { CodeScreen } from './code-screen.js';
+
+export function SecondFactorScreen() {
+  const signOut = useSignOut();
+  return (
+    <CodeScreen
+      purpose="sign-in"
+      leading="none"
+      actions={[{ label: 'Sign out', onPress: signOut }]}
+    />
+  );
+}
