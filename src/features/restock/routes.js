@@ -1,1 +1,5 @@
-export const restockRoutes = [];
+import { RestockScreen } from './restock-screen.js';
+
+export const restockRoutes = [
+  { name: 'Restock', getComponent: () => RestockScreen },
+];
