@@ -1,8 +1,9 @@
 import { createLocalData } from '../sync/local-data.js';
 import { createSyncController } from '../sync/sync-controller.js';
-import { clearUserStorage, openUserStorage } from '../sync/user-storage.js';
+import { openUserStorage } from '../sync/user-storage.js';
 import { createInventory } from './inventory.js';
 import { createLocalValueStore } from './local-values.js';
+import { createSearchStore } from './search/search-store.js';
 
 /** Opens one signed-in user's data from the device, without waiting for a network. */
 export function createSession({
@@ -27,13 +28,7 @@ export function createSession({
     inventory,
     store: localData.state.store,
     localValues: createLocalValueStore(),
+    searchStore: createSearchStore(),
     sync: createSyncController(localData, services),
   };
-}
-
-/** Removes everything that the device holds for `userId`. */
-export async function eraseUserData(services, userId) {
-  clearUserStorage(services, userId);
-  await services.files.openDirectory(userId).erase();
-  await services.notifications.cancelAll();
 }

@@ -21,6 +21,20 @@ export function createSyncController(localData, services) {
     return requestSync();
   }
 
+  /** For a sync that the user asked for: it rejects when the sync fails. */
+  async function syncEverything() {
+    await refreshShares();
+    const { isOnline, lastSyncError } = store.getState();
+    if (!isOnline) {
+      throw Object.assign(new Error('The device is offline'), {
+        code: 'unavailable',
+      });
+    }
+    if (lastSyncError) {
+      throw lastSyncError;
+    }
+  }
+
   async function runPassWhenReady(remote) {
     const { access, isOnline } = store.getState();
     if (access && isOnline) {
@@ -61,5 +75,5 @@ export function createSyncController(localData, services) {
     return () => stopFunctions.forEach(stop => stop());
   }
 
-  return { startSync, requestSync, refreshShares };
+  return { startSync, requestSync, refreshShares, syncEverything };
 }

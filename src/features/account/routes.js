@@ -1,1 +1,5 @@
-export const accountRoutes = [];
+import { AccountScreen } from './account-screen.js';
+
+export const accountRoutes = [
+  { name: 'Account', getComponent: () => AccountScreen },
+];

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { AppErrorBoundary } from '../common/app-error-boundary.js';
+import { NoticeHost } from '../common/notices.js';
+import { OverlayProvider } from '../common/overlay-host.js';
+import { ScreenBannerContext } from '../common/screen.js';
+import { ThemeProvider } from '../common/theme.js';
+import { useOverlays } from '../common/use-overlays.js';
+import { AppLockGate } from '../features/app-lock/app-lock-gate.js';
+import { SignInGate } from '../features/auth/sign-in-gate.js';
+import { ConnectionGate } from '../features/sync-status/connection-gate.js';
+import { SyncBanner } from '../features/sync-status/sync-banner.js';
+import { useRefusalNotices } from '../features/sync-status/use-refusal-notices.js';
+import { useSession, useSessionState } from '../store/hooks.js';
+import { loadNavigationState, saveRoutes } from './route-persistence.js';
+import { RouteStack } from './route-stack.js';
+import { signedInRoutes } from './routes.js';
+import { ThemedNavigationContainer } from './themed-navigation-container.js';
+
+const SYNC_BANNER = <SyncBanner />;
+
+export function SignedInNavigator(pendingRouteProps) {
+  const session = useSession();
+  const themePreference = useSessionState(state => state.profile.theme);
+  return (
+    <ThemeProvider preference={themePreference}>
+      {/* Restoring the route that failed would fail again. */}
+      <AppErrorBoundary onError={() => saveRoutes(session, [])}>
+        <RestoredStack {...pendingRouteProps} />
+      </AppErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+function RestoredStack(pendingRouteProps) {
+  const session = useSession();
+  const [initialState] = useState(() => loadNavigationState(session));
+  const [isReady, setIsReady] = useState(false);
+  useRefusalNotices();
+
+  return (
+    <ThemedNavigationContainer
+      initialState={initialState}
+      onReady={() => setIsReady(true)}
+      onStateChange={state => saveRoutes(session, state.routes)}
+    >
+      <AppLockGate>
+        <SignInGate>
+          <ConnectionGate>
+            <OverlayProvider>
+              <ScreenBannerContext value={SYNC_BANNER}>
+                <RouteStack routes={signedInRoutes} />
+              </ScreenBannerContext>
+              {isReady && <PendingRouteOpener {...pendingRouteProps} />}
+            </OverlayProvider>
+            <NoticeHost />
+          </ConnectionGate>
+        </SignInGate>
+      </AppLockGate>
+    </ThemedNavigationContainer>
+  );
+}
+
+function PendingRouteOpener({ pendingRoute, clearPendingRoute }) {
+  const navigation = useNavigation();
+  const { dismissOverlays } = useOverlays();
+
+  useEffect(() => {
+    if (pendingRoute) {
+      dismissOverlays();
+      navigation.navigate(pendingRoute.name, pendingRoute.params);
+      clearPendingRoute();
+    }
+  }, [clearPendingRoute, dismissOverlays, navigation, pendingRoute]);
+
+  return null;
+}
