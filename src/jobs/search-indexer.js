@@ -1,0 +1,70 @@
+import isEqual from 'lodash/isEqual.js';
+import { selectItem, selectItemIds } from '../store/selectors.js';
+import { createSearchDocument } from '../store/search/document-fields.js';
+import {
+  getDocument,
+  removeDocument,
+  setDocument,
+} from '../store/search/search-index.js';
+
+// Half of a 60 Hz frame, so touches are handled between slices.
+const SLICE_DURATION_MS = 8;
+
+/** Returns whether the index changed. A quantity change leaves it as it is. */
+function updateItem(index, inventory, itemId) {
+  const item = selectItem(inventory, itemId);
+  const searchDocument = item ? createSearchDocument(item) : undefined;
+  if (isEqual(searchDocument, getDocument(index, itemId))) {
+    return false;
+  }
+  if (searchDocument) {
+    setDocument(index, searchDocument);
+  } else {
+    removeDocument(index, itemId);
+  }
+  return true;
+}
+
+/** Builds the session's search index in slices and keeps it current. Returns the stop function. */
+export function startSearchIndexer({ inventory, searchStore }) {
+  const pendingItemIds = new Set();
+  let timeoutId = null;
+
+  function runSlice() {
+    const { index, isIndexing: wasIndexing } = searchStore.getState();
+    const deadline = Date.now() + SLICE_DURATION_MS;
+    let hasChanged = false;
+    for (const itemId of pendingItemIds) {
+      pendingItemIds.delete(itemId);
+      hasChanged = updateItem(index, inventory, itemId) || hasChanged;
+      if (Date.now() >= deadline) {
+        break;
+      }
+    }
+    const isIndexing = pendingItemIds.size > 0;
+    timeoutId = isIndexing ? setTimeout(runSlice, 0) : null;
+    if (hasChanged || isIndexing !== wasIndexing) {
+      searchStore.setState({ isIndexing });
+    }
+  }
+
+  function enqueueItems(itemIds) {
+    itemIds.forEach(itemId => pendingItemIds.add(itemId));
+    timeoutId ??= setTimeout(runSlice, 0);
+  }
+
+  const unsubscribe = inventory.subscribe(({ itemIds }) =>
+    enqueueItems(itemIds),
+  );
+  // Listing every item is deferred too, until the first screen has rendered.
+  const startTimeoutId = setTimeout(
+    () => enqueueItems(selectItemIds(inventory)),
+    0,
+  );
+
+  return function stopSearchIndexer() {
+    unsubscribe();
+    clearTimeout(startTimeoutId);
+    clearTimeout(timeoutId);
+  };
+}

@@ -1,0 +1,77 @@
+import deburr from 'lodash/deburr.js';
+import { isStandaloneMeasure, matchAt, readMeasure } from './measures.js';
+
+// Each replacement has the length of its match, so token offsets refer to the original text.
+const SYMBOL_REPLACEMENTS = [
+  [/[\u00b5\u03bc](?![α-ωά-ώ])/g, 'u'],
+  [/\u2126|(?<=[\dkm] ?)ω/g, 'Ω'],
+  [/[“”„″]/g, '"'],
+  [/[‘’′]/g, "'"],
+  [/[×✕]/g, '*'],
+  [/[‐-―−]/g, '-'],
+  [/⁄/g, '/'],
+  [/[\u00a0\u2009\u202f]/g, ' '],
+];
+
+const NON_ASCII_PATTERN = /[^ -~]/;
+const RUN_PATTERN =
+  /([a-zA-Z]+)(?![\p{L}\p{M}\p{N}])|(?:#|(?<![\p{L}\d.])\.)(?=\d)|(?:\d\.\d|[\p{L}\p{M}\p{N}])+|[\u{1f300}-\u{1faff}]/gu;
+const TIMES_SIGN_PATTERN = / *[x*] *(?=\.?\d|[¼-¾⅓-⅞]|$)/iy;
+
+function normalizeSymbols(text) {
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text;
+  }
+  return SYMBOL_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+function foldText(text) {
+  const unaccentedText = NON_ASCII_PATTERN.test(text)
+    ? deburr(text.normalize('NFKD'))
+    : text;
+  return unaccentedText.toLowerCase();
+}
+
+function readToken(text, runMatch, followsTimesSign) {
+  const start = runMatch.index;
+  const end = start + runMatch[0].length;
+  const asciiWord = runMatch[1];
+  if (asciiWord) {
+    return { type: 'word', text: asciiWord.toLowerCase(), start, end };
+  }
+  const measure = readMeasure(text, start);
+  if (measure && (followsTimesSign || isStandaloneMeasure(text, measure))) {
+    measure.followsTimesSign = followsTimesSign;
+    return measure;
+  }
+  const foldedText = foldText(runMatch[0]);
+  const type = /\d/.test(foldedText) ? 'code' : 'word';
+  return { type, text: foldedText, start, end };
+}
+
+/**
+ * Splits text into tokens `{ type, text, start, end }` of three types:
+ * a word ("screw"), a code ("NE555P", "0805") or a measure ("M3", "4k7", "1-1/4 in").
+ */
+export function tokenizeText(originalText) {
+  const text = normalizeSymbols(originalText);
+  const tokens = [];
+  let timesSign = null;
+  let runMatch = matchAt(RUN_PATTERN, text, 0);
+  while (runMatch) {
+    const token = readToken(text, runMatch, timesSign !== null);
+    if (token.text !== '#' && token.text !== '.') {
+      tokens.push(token);
+    }
+    timesSign =
+      token.type === 'measure'
+        ? matchAt(TIMES_SIGN_PATTERN, text, token.end)
+        : null;
+    const nextIndex = token.end + (timesSign?.[0].length ?? 0);
+    runMatch = matchAt(RUN_PATTERN, text, nextIndex);
+  }
+  return tokens;
+}
