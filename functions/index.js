@@ -11,9 +11,11 @@ export const {
   accounts,
   commitChanges,
   eraseExpiredRecords,
+  getSharedOrganizer,
   lookUpBarcode,
   media,
   photoSearch,
+  sharing,
 } = createFunctions({
   secrets: SECRET_KEYS,
   firestore: getFirestore(),

@@ -16,9 +16,11 @@ export const {
   accounts,
   commitChanges,
   eraseExpiredRecords,
+  getSharedOrganizer,
   lookUpBarcode,
   media,
   photoSearch,
+  sharing,
 } = createFunctions({
   firestore: getFirestore(),
   auth: getAuth(),

@@ -4,6 +4,7 @@ import { createBarcodeFunctions } from './barcodes/functions.js';
 import { createDocumentStore } from './common/document-store.js';
 import { createInventoryFunctions } from './inventory/functions.js';
 import { createPhotoFunctions } from './photos/functions.js';
+import { createSharingFunctions } from './sharing/functions.js';
 
 /**
  * Returns every Cloud Function by name. `services` are the Admin SDK's `firestore`
@@ -21,5 +22,6 @@ export function createFunctions({ secrets = [], ...services }) {
     ...createBarcodeFunctions(dependencies),
     ...createInventoryFunctions(dependencies),
     ...createPhotoFunctions(dependencies),
+    ...createSharingFunctions(dependencies),
   };
 }

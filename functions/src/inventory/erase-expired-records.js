@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { RETENTION_PERIOD_MS } from '#domain/records';
 import { eraseUnusedMedia } from '../photos/erase-media.js';
+import { deleteShares, queryShares } from '../sharing/shares.js';
 import { commitInventoryWrites } from './commit-writes.js';
 import { listDrawerErasures, listRecordErasures } from './erasure-writes.js';
 
@@ -50,6 +51,10 @@ async function processPendingErasure(dependencies, snapshot, cutoff) {
   );
   if (entry.table === 'organizers' && writes.length > 0) {
     await eraseDrawers(dependencies, entry);
+    await deleteShares(
+      dependencies,
+      queryShares(dependencies.firestore, entry.ownerId, entry.recordId),
+    );
   }
   await snapshot.ref.delete({ lastUpdateTime: snapshot.updateTime });
 }
