@@ -69,9 +69,10 @@ export function createFakeBilling({
         createOffer(findProduct(request.productId)),
       );
       if (status === 'declined') {
-        throw new Error(
+        const error = new Error(
           `Payment for productId ${request.productId} was declined`,
         );
+        throw Object.assign(error, { code: 'store-error' });
       }
       pendingRequest = status === 'pending' ? request : null;
       return status === 'purchased'

@@ -1,1 +1,3 @@
-export const planRoutes = [];
+import { PlansScreen } from './plans-screen.js';
+
+export const planRoutes = [{ name: 'Plans', getComponent: () => PlansScreen }];
