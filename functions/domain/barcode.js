@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const BARCODE_SYMBOLOGIES = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
 
 export const INVALID_BARCODE_MESSAGE = 'Not a valid barcode';
@@ -57,3 +59,9 @@ export function normalizeBarcode(text, symbology) {
   }
   return normalizeUpcE(digits) ?? normalizeEan8(digits);
 }
+
+/** Parses typed text into a normalized barcode. */
+export const barcodeInputSchema = z
+  .string()
+  .transform(text => normalizeBarcode(text))
+  .pipe(z.string(INVALID_BARCODE_MESSAGE));

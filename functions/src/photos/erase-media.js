@@ -13,7 +13,7 @@ const MAX_QUERY_VALUE_COUNT = 30;
 const ERASE_CONCURRENCY = 20;
 
 // The entry is deleted last, so an interrupted erase can be repeated.
-async function eraseMedia(mediaStore, entryReference) {
+export async function eraseMedia(mediaStore, entryReference) {
   for (const variant of Object.keys(PHOTO_VARIANTS)) {
     await mediaStore.removeFile(getPhotoFileName(entryReference.path, variant));
   }
