@@ -1,1 +1,5 @@
-export const photoSearchRoutes = [];
+import { PhotoSearchScreen } from './photo-search-screen.js';
+
+export const photoSearchRoutes = [
+  { name: 'PhotoSearch', getComponent: () => PhotoSearchScreen },
+];

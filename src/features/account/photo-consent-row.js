@@ -1,0 +1,15 @@
+import { SwitchRow } from '../../common/row.js';
+import { usePhotoConsent } from '../../components/photos/use-photo-consent.js';
+
+export function PhotoConsentRow() {
+  const { consent, requestConsent, withdrawConsent } = usePhotoConsent();
+  return (
+    <SwitchRow
+      icon="image-search-outline"
+      title="Photo search"
+      subtitle="Sends your photos to an outside AI service"
+      value={consent === 'granted'}
+      onValueChange={isOn => (isOn ? requestConsent() : withdrawConsent())}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { PHOTO_URL_FIELDS } from '#domain/photos';
+import { isActive } from '#domain/records';
+import { selectItem } from '../selectors.js';
+
+function listActiveRecords(inventory, ...query) {
+  return inventory
+    .listReplicas()
+    .flatMap(replica => replica.listRecords(...query))
+    .filter(isActive);
+}
+
+export function selectItemPhotos(inventory) {
+  return listActiveRecords(inventory, 'itemPhotos').filter(photo =>
+    selectItem(inventory, photo.itemId),
+  );
+}
+
+/** The photos that `userId` added and whose descriptorStatus is in `statuses`. */
+export function selectOwnPhotos(inventory, userId, statuses) {
+  return statuses
+    .flatMap(status =>
+      listActiveRecords(inventory, 'itemPhotos', 'descriptorStatus', status),
+    )
+    .filter(
+      photo => photo.addedBy === userId && selectItem(inventory, photo.itemId),
+    );
+}
+
+/** Includes the photos of deleted items, which Undo shows again. */
+export function selectPhotoUrls(inventory) {
+  return Object.entries(PHOTO_URL_FIELDS)
+    .flatMap(([table, field]) =>
+      listActiveRecords(inventory, table).map(record => record[field]),
+    )
+    .filter(Boolean);
+}
+
+export function selectItemByBarcode(inventory, barcode, excludedItemId) {
+  const item = listActiveRecords(inventory, 'items', 'barcode', barcode)
+    .filter(({ id }) => id !== excludedItemId)
+    .map(({ id }) => selectItem(inventory, id))
+    .find(candidate => candidate && candidate.role !== 'guest');
+  return item ?? null;
+}
