@@ -1,1 +1,7 @@
-export const drawerRoutes = [];
+import { DrawerScreen } from './drawer-screen.js';
+import { UnsortedScreen } from './unsorted-screen.js';
+
+export const drawerRoutes = [
+  { name: 'Drawer', getComponent: () => DrawerScreen },
+  { name: 'Unsorted', getComponent: () => UnsortedScreen },
+];

@@ -1,0 +1,3 @@
+export function findPlacement(item, drawerId) {
+  return item?.placements.find(placement => placement.drawerId === drawerId);
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Button } from '../../../common/button.js';
+import { Card, CardCell } from '../../../common/card.js';
+import { List } from '../../../common/list.js';
+import { Row } from '../../../common/row.js';
+import { SectionCaption } from '../../../common/section-caption.js';
+import { Sheet } from '../../../common/sheet.js';
+import { useOverlays } from '../../../common/use-overlays.js';
+import { HistoryRow } from './history-row.js';
+import { useItemHistory } from './use-item-history.js';
+
+const PREVIEW_ENTRY_COUNT = 5;
+const PAGE_SIZE = 100;
+
+export function ItemHistory({ item }) {
+  const { showOverlay } = useOverlays();
+  const query = useItemHistory(item, PAGE_SIZE);
+  const { entries = [], hasMore } = query.data ?? {};
+  const statusProps = getStatusRowProps(query);
+
+  return (
+    <>
+      <SectionCaption title="History" />
+      <Card>
+        {entries.slice(0, PREVIEW_ENTRY_COUNT).map(entry => (
+          <HistoryRow key={entry.id} entry={entry} />
+        ))}
+        {(hasMore || entries.length > PREVIEW_ENTRY_COUNT) && (
+          <Row
+            title="Show all history"
+            icon="history"
+            tone="primary"
+            onPress={() => showOverlay(HistorySheet, { item })}
+          />
+        )}
+        {statusProps && <Row {...statusProps} />}
+      </Card>
+    </>
+  );
+}
+
+function HistorySheet({ item, onClose }) {
+  const [movementLimit, setMovementLimit] = useState(PAGE_SIZE);
+  const query = useItemHistory(item, movementLimit);
+  const { entries = [], hasMore } = query.data ?? {};
+  const statusProps = getStatusRowProps(query);
+
+  // Each request reads from the start, so doubling keeps the total reads linear.
+  function loadMore() {
+    if (hasMore && !query.isPlaceholderData) {
+      setMovementLimit(movementLimit * 2);
+    }
+  }
+
+  return (
+    <Sheet
+      title="History"
+      subtitle={item.name}
+      isScrollable={false}
+      onClose={onClose}
+    >
+      <List
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item: entry, index }) => (
+          <CardCell isFirst={index === 0} isLast={index === entries.length - 1}>
+            <HistoryRow entry={entry} />
+          </CardCell>
+        )}
+        onEndReached={loadMore}
+        ListFooterComponent={statusProps && <Row {...statusProps} />}
+      />
+    </Sheet>
+  );
+}
+
+function getStatusRowProps({ data, isOffline, isError, refetch }) {
+  if (isOffline) {
+    return {
+      icon: 'cloud-off-outline',
+      subtitle: 'Connect to the internet to see the latest history.',
+    };
+  }
+  if (isError) {
+    return {
+      icon: 'alert-circle-outline',
+      subtitle: 'The history could not be loaded.',
+      trailing: (
+        <Button label="Try again" variant="text" onPress={() => refetch()} />
+      ),
+    };
+  }
+  if (!data) {
+    return { icon: 'history', subtitle: 'Loading…' };
+  }
+  return data.entries.length === 0
+    ? { icon: 'history', subtitle: 'Changes to the count will appear here.' }
+    : null;
+}

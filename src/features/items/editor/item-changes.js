@@ -1,0 +1,53 @@
+import differenceBy from 'lodash/differenceBy.js';
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import {
+  createPlacementRemoval,
+  createQuantityAdjustment,
+  createQuantityCount,
+  createUpsert,
+} from '#domain/changes';
+import { itemFieldsSchema } from '#domain/schemas';
+
+export function pickItemFields(values) {
+  return pick(values, Object.keys(itemFieldsSchema.shape));
+}
+
+/**
+ * Returns the changes from `baseValues` to `values`, both parsed by
+ * itemFormSchema. Untouched fields are omitted, so concurrent edits to them survive.
+ */
+export function createItemChanges(itemId, baseValues, values) {
+  const fields = pickBy(
+    pickItemFields(values),
+    (value, name) => !isEqual(value, baseValues[name]),
+  );
+  const removals = differenceBy(
+    baseValues.placements,
+    values.placements,
+    'drawerId',
+  ).map(({ drawerId }) => createPlacementRemoval({ itemId, drawerId }));
+
+  return [
+    ...(isEmpty(fields) ? [] : [createUpsert('items', itemId, fields)]),
+    ...removals,
+    ...values.placements.flatMap(placement =>
+      createQuantityChanges(itemId, baseValues.placements, placement),
+    ),
+  ];
+}
+
+// A typed count replaces the quantity. Steps are sent as a delta, as in a drawer.
+function createQuantityChanges(itemId, basePlacements, placement) {
+  const { drawerId, quantity, isCounted } = placement;
+  if (isCounted) {
+    return [createQuantityCount({ itemId, drawerId, quantity })];
+  }
+  const basePlacement = basePlacements.find(base => base.drawerId === drawerId);
+  const delta = quantity - (basePlacement?.quantity ?? 0);
+  return basePlacement && delta === 0
+    ? []
+    : [createQuantityAdjustment({ itemId, drawerId, delta })];
+}

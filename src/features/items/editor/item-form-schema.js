@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import {
+  customFieldNameSchema,
+  customFieldTextSchema,
+  dateSchema,
+  itemFieldsSchema,
+} from '#domain/schemas';
+import { normalizeName } from '#domain/text';
+import { createNumberTextSchema } from '../../../common/number-schemas.js';
+
+const { shape } = itemFieldsSchema;
+
+const customFieldSchema = z.discriminatedUnion(
+  'type',
+  Object.entries({
+    text: customFieldTextSchema,
+    number: createNumberTextSchema(z.number('Enter a number.')),
+    date: dateSchema,
+  }).map(([type, value]) =>
+    z.object({ type: z.literal(type), name: customFieldNameSchema, value }),
+  ),
+);
+
+function checkUniqueNames(customFields, context) {
+  const nameKeys = customFields.map(({ name }) => normalizeName(name));
+  nameKeys.forEach((nameKey, index) => {
+    if (nameKeys.indexOf(nameKey) < index) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'name'],
+        message: 'Another field already has this name.',
+      });
+    }
+  });
+}
+
+/** Validates the typed fields of the item form, and passes the other values through. */
+export const itemFormSchema = z.looseObject({
+  name: shape.name,
+  brand: shape.brand,
+  notes: shape.notes,
+  minQuantity: createNumberTextSchema(shape.minQuantity),
+  customFields: z
+    .array(customFieldSchema)
+    .superRefine(checkUniqueNames)
+    .transform(customFields =>
+      Object.fromEntries(customFields.map(({ name, value }) => [name, value])),
+    ),
+});
