@@ -2,7 +2,7 @@ import { createUserError } from '../common/user-error.js';
 import { updateAccess } from './access-writes.js';
 import {
   getHousehold,
-  queryMemberships,
+  readMemberships,
   removeMembership,
 } from './households.js';
 
@@ -53,14 +53,14 @@ async function activateMembership(
 
   const householdId = invitation.get('householdId');
   const displayName = profile.get('displayName');
-  const members = await transaction.get(
-    queryMemberships(firestore, householdId).where('status', '==', 'active'),
+  const memberships = await readMemberships(
+    { firestore, transaction },
+    householdId,
   );
   const displayNames = Object.fromEntries([
-    ...members.docs.map(member => [
-      member.get('userId'),
-      member.get('displayName'),
-    ]),
+    ...memberships
+      .filter(({ status }) => status === 'active')
+      .map(member => [member.userId, member.displayName]),
     [caller.userId, displayName],
   ]);
   const ownerIds = Object.keys(displayNames);

@@ -3,10 +3,11 @@ import orderBy from 'lodash/orderBy.js';
 import { createUserError } from '../common/user-error.js';
 import { updateAccess } from './access-writes.js';
 
-export function queryMemberships(firestore, householdId) {
-  return firestore
-    .collection('memberships')
-    .where('householdId', '==', householdId);
+export async function readMemberships({ firestore, transaction }, householdId) {
+  const { docs } = await transaction.get(
+    firestore.collection('memberships').where('householdId', '==', householdId),
+  );
+  return docs.map(snapshot => snapshot.data());
 }
 
 /** An invitation does not reveal whether its address has an account. */
@@ -21,34 +22,45 @@ function createMemberSummary({ id, userId, email, displayName, role, status }) {
   };
 }
 
-export async function getHousehold({ firestore }, caller) {
-  const profile = await firestore.doc(`users/${caller.userId}`).get();
+async function readHousehold({ firestore, transaction }, userId) {
+  const profile = await transaction.get(firestore.doc(`users/${userId}`));
   const householdId = profile.get('householdId');
   if (!householdId) {
-    return { household: null };
+    return null;
   }
-  const household = await firestore.doc(`households/${householdId}`).get();
-  const { docs } = await queryMemberships(firestore, householdId).get();
-  const memberships = orderBy(
-    docs.map(snapshot => snapshot.data()),
+  const household = await transaction.get(
+    firestore.doc(`households/${householdId}`),
+  );
+  const memberships = await readMemberships(
+    { firestore, transaction },
+    householdId,
+  );
+  const sortedMemberships = orderBy(
+    memberships,
     ['role', 'createdAt'],
     ['desc', 'asc'],
   );
   return {
-    household: {
-      ...household.data(),
-      members: memberships.map(createMemberSummary),
-    },
+    ...household.data(),
+    members: sortedMemberships.map(createMemberSummary),
   };
+}
+
+export async function getHousehold({ firestore }, caller) {
+  const household = await firestore.runTransaction(
+    transaction => readHousehold({ firestore, transaction }, caller.userId),
+    { readOnly: true },
+  );
+  return { household };
 }
 
 /** Deletes `membership`, and the whole household when it is the owner's. */
 async function deleteMembership({ firestore, transaction }, membership) {
   const { householdId } = membership;
-  const { docs } = await transaction.get(
-    queryMemberships(firestore, householdId),
+  const memberships = await readMemberships(
+    { firestore, transaction },
+    householdId,
   );
-  const memberships = docs.map(snapshot => snapshot.data());
   const deletedMemberships =
     membership.role === 'owner' ? memberships : [membership];
   const deletedIds = deletedMemberships.map(({ id }) => id);

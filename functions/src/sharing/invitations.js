@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_HOUSEHOLD_SIZE } from '#domain/sharing';
 import { createUserError } from '../common/user-error.js';
 import { claimForExistingUser } from './claims.js';
-import { queryMemberships } from './households.js';
+import { readMemberships } from './households.js';
 import { authorizeMail, sendInvitationMail } from './sharing-mail.js';
 
 function createMembership({ firestore, transaction }, fields) {
@@ -75,14 +75,11 @@ function storeInvitation({ firestore, getNow }, caller, email) {
 
     let householdId = profile.get('householdId');
     if (householdId) {
-      const { docs } = await transaction.get(
-        queryMemberships(firestore, householdId),
+      const memberships = await readMemberships(
+        { firestore, transaction },
+        householdId,
       );
-      checkCanInvite(
-        docs.map(snapshot => snapshot.data()),
-        caller,
-        email,
-      );
+      checkCanInvite(memberships, caller, email);
     } else {
       householdId = createHousehold(
         { firestore, transaction },
