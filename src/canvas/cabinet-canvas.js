@@ -41,7 +41,12 @@ function Frame({ geometry: { width, height, frameRadius }, color }) {
   );
 }
 
-function Front({ rect, radius, color, hasHandle }) {
+// React context does not cross into Skia's renderer, so `theme` is a prop.
+const Front = memo(function Front({ drawer, geometry, theme, fontScale }) {
+  const rect = getDrawerRect(geometry, drawer);
+  const radius = geometry.drawerRadius;
+  const color = getDrawerFrontColor(theme, drawer.color);
+  const hasHandle = getDetailLevel(rect, fontScale) === 'full';
   const bevelHeight = Math.min(2.5, rect.height * 0.06);
   return (
     <>
@@ -56,7 +61,7 @@ function Front({ rect, radius, color, hasHandle }) {
       {hasHandle && <Path path={getHandlePath(rect)} color={HANDLE_COLOR} />}
     </>
   );
-}
+});
 
 /**
  * Draws the frame and the drawer fronts. The canvas keeps the viewport's size at
@@ -86,18 +91,15 @@ export const CabinetCanvas = memo(function CabinetCanvas({
       <Group transform={zoomMatrix}>
         <Group transform={layoutMatrix}>
           <Frame geometry={geometry} color={theme.colors.cabinetFrame} />
-          {drawers.map(drawer => {
-            const rect = getDrawerRect(geometry, drawer);
-            return (
-              <Front
-                key={drawer.id}
-                rect={rect}
-                radius={geometry.drawerRadius}
-                color={getDrawerFrontColor(theme, drawer.color)}
-                hasHandle={getDetailLevel(rect, fontScale) === 'full'}
-              />
-            );
-          })}
+          {drawers.map(drawer => (
+            <Front
+              key={drawer.id}
+              drawer={drawer}
+              geometry={geometry}
+              theme={theme}
+              fontScale={fontScale}
+            />
+          ))}
         </Group>
       </Group>
     </Canvas>

@@ -17,7 +17,7 @@ import {
 } from './cabinet-geometry.js';
 import { hasRoomForLabel, MAX_DRAWER_FONT_SCALE } from './drawer-detail.js';
 import { DrawerLayer } from './drawer-layer.js';
-import { useCabinetZoom } from './use-cabinet-zoom.js';
+import { useZoom } from './use-zoom.js';
 import { useDragSelection } from './use-drag-selection.js';
 import { useDrawerPress } from './use-drawer-press.js';
 import { getContentPoint } from './zoom-transform.js';
@@ -54,7 +54,7 @@ function ZoomableCabinet({
     () => getZoomLimits({ rowCount, colCount, cellAspectRatio }, viewport),
     [rowCount, colCount, cellAspectRatio, viewport],
   );
-  const zoom = useCabinetZoom(limits, onDragSelect ? 2 : 1);
+  const zoom = useZoom(limits, onDragSelect ? 2 : 1);
   const { transform, layoutScale } = zoom;
   const geometry = useMemo(
     () => scaleGeometry(limits.content, layoutScale),

@@ -8,6 +8,7 @@ import {
   getDrawerFrontColor,
   HIGHLIGHT_OUTLINE_COLOR,
 } from './cabinet-colors.js';
+import { getDrawerRect } from './cabinet-geometry.js';
 import { AlertMark, DrawerHandle, getRectStyle } from './drawer-decorations.js';
 import { getDetailLevel } from './drawer-detail.js';
 import { DrawerText } from './drawer-text.js';
@@ -27,8 +28,8 @@ function getAccessibleName(drawer, itemCount, alertText) {
  */
 export const DrawerButton = memo(function DrawerButton({
   drawer,
-  rect,
-  radius,
+  geometry,
+  rect = getDrawerRect(geometry, drawer),
   zIndex,
   fontScale,
   itemCount,
@@ -41,6 +42,7 @@ export const DrawerButton = memo(function DrawerButton({
   const theme = useTheme();
   const styles = useStyles();
   const { colors } = theme;
+  const radius = geometry.drawerRadius;
   const frontStyle = emphasis && [
     { backgroundColor: getDrawerFrontColor(theme, drawer.color) },
     styles[emphasis],

@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../common/theme.js';
-import { getDrawerRect } from './cabinet-geometry.js';
 import { DrawerButton } from './drawer-button.js';
 import { HighlightedDrawer } from './highlighted-drawer.js';
 
@@ -41,16 +39,11 @@ export function DrawerLayer({
   selectedDrawerIds,
 }) {
   const styles = useStyles();
-  const rects = useMemo(
-    () => drawers.map(drawer => getDrawerRect(geometry, drawer)),
-    [drawers, geometry],
-  );
 
-  function renderDrawer(drawer, index) {
+  function renderDrawer(drawer) {
     const props = {
       drawer,
-      rect: rects[index],
-      radius: geometry.drawerRadius,
+      geometry,
       fontScale,
       ...getDrawerStatus?.(drawer),
       ...pressHandlers,
@@ -60,7 +53,6 @@ export function DrawerLayer({
         <HighlightedDrawer
           key={drawer.id}
           {...props}
-          geometry={geometry}
           zIndex={Z_INDEXES.highlighted}
         />
       );

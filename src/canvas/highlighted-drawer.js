@@ -8,7 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '../common/theme.js';
-import { getHighlightRect, getRectCenter } from './cabinet-geometry.js';
+import {
+  getDrawerRect,
+  getHighlightRect,
+  getRectCenter,
+} from './cabinet-geometry.js';
 import { DrawerButton } from './drawer-button.js';
 import { getRectStyle } from './drawer-decorations.js';
 
@@ -16,7 +20,8 @@ import { getRectStyle } from './drawer-decorations.js';
 const START_DELAY_MS = 250;
 
 /** Animates a drawer from `rect` to its enlarged position in front of the cabinet. */
-export function HighlightedDrawer({ geometry, rect, zIndex, ...buttonProps }) {
+export function HighlightedDrawer({ zIndex, ...buttonProps }) {
+  const { geometry, drawer } = buttonProps;
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
@@ -27,6 +32,7 @@ export function HighlightedDrawer({ geometry, rect, zIndex, ...buttonProps }) {
     );
   }, [progress]);
 
+  const rect = getDrawerRect(geometry, drawer);
   const endRect = getHighlightRect(geometry, rect);
   const startX = getRectCenter(rect).x - getRectCenter(endRect).x;
   const startY = getRectCenter(rect).y - getRectCenter(endRect).y;

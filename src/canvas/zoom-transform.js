@@ -1,7 +1,7 @@
 /*
- * A transform is `{ scale, x, y }`: `x` and `y` are the offset of the cabinet's
+ * A transform is `{ scale, x, y }`: `x` and `y` are the offset of the content's
  * center from the viewport's center. Limits are
- * `{ viewport, content, margin, maxScale }`, where `content` is the cabinet's
+ * `{ viewport, content, margin, maxScale }`, where `content` is its
  * size at scale 1.
  */
 
@@ -13,7 +13,7 @@ function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
-/** Keeps the cabinet's edges from moving inside the viewport's margin. */
+/** Keeps the content's edges from moving inside the viewport's margin. */
 export function clampTransform({ scale, x, y }, { viewport, content, margin }) {
   'worklet';
   const maxX = (content.width * scale - viewport.width) / 2 + margin;

@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CabinetMiniature } from '../canvas/cabinet-miniature.js';
 import { Pegboard } from '../common/pegboard.js';
 import { Text } from '../common/text.js';
 import { createThemedStyles, RADIUS, SIZES, SPACING } from '../common/theme.js';
 import { Touchable } from '../common/touchable.js';
+import { PhotoImage } from './photos/photo-image.js';
 
 const MIN_TILE_WIDTH = 136;
 const MAX_COLUMN_COUNT = 3;
@@ -32,11 +33,12 @@ export function TileGrid({ style, children }) {
 }
 
 /**
- * A card with the miniature of `layout`. `children` are drawn over the picture.
+ * A card with a photo or the miniature of `layout`, and `children` drawn over it.
  * `action` is a sibling of the pressable area, so screen readers reach it.
  */
 export function LayoutTile({
   layout,
+  photoUrl,
   title,
   detail,
   action,
@@ -45,15 +47,26 @@ export function LayoutTile({
 }) {
   const styles = useStyles();
   const { tileWidth } = useTileMetrics();
+  const miniature = (
+    <CabinetMiniature
+      layout={layout}
+      width={tileWidth - 2 * SPACING.lg}
+      height={PICTURE_HEIGHT - 2 * PICTURE_PADDING}
+    />
+  );
   return (
     <View style={[styles.tile, { width: tileWidth }]}>
       <Touchable style={styles.pressable} {...pressableProps}>
         <Pegboard style={styles.picture}>
-          <CabinetMiniature
-            layout={layout}
-            width={tileWidth - 2 * SPACING.lg}
-            height={PICTURE_HEIGHT - 2 * PICTURE_PADDING}
-          />
+          {photoUrl ? (
+            <PhotoImage
+              url={photoUrl}
+              fallback={miniature}
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            miniature
+          )}
           {children}
         </Pegboard>
         <View style={styles.texts}>

@@ -1,13 +1,15 @@
 import { useRef } from 'react';
 
+import { MAX_QUANTITY } from '#domain/schemas';
 import { formatNumber } from '../common/formatting.js';
 import { hideNotice, showNotice } from '../common/notices.js';
 import { Stepper } from '../common/stepper.js';
 import { Text } from '../common/text.js';
-import { MAX_QUANTITY } from '#domain/schemas';
 import { adjustQuantity, setQuantity } from '../store/actions/stock.js';
 import { useInventory, useSession } from '../store/hooks.js';
 import { selectItem } from '../store/selectors.js';
+import { findPlacement } from './item-actions/placement-lookup.js';
+import { showResultNotice } from './item-actions/result-notice.js';
 
 // Steps at most this far apart share one notice and one Undo.
 const STEP_SEQUENCE_TIMEOUT_MS = 4000;
@@ -56,13 +58,10 @@ function EditableQuantity({ item, placement, label = item.name }) {
 
   function handleCount(quantity) {
     sequenceRef.current = null;
-    const { refusal, undo } = setQuantity(session, { ...location, quantity });
-    if (!refusal) {
-      showNotice({
-        message: `Counted ${formatNumber(quantity)} of ${item.name}`,
-        onUndo: undo,
-      });
-    }
+    showResultNotice(
+      setQuantity(session, { ...location, quantity }),
+      `Counted ${formatNumber(quantity)} of ${item.name}`,
+    );
   }
 
   return (
@@ -79,9 +78,7 @@ function EditableQuantity({ item, placement, label = item.name }) {
 /** The quantity of one item in one drawer: a stepper, or a plain number for guests. */
 export function PlacementStepper({ itemId, drawerId, label }) {
   const item = useInventory(selectItem, itemId);
-  const placement = item?.placements.find(
-    candidate => candidate.drawerId === drawerId,
-  );
+  const placement = findPlacement(item, drawerId);
   if (!placement) {
     return null;
   }

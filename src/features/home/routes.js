@@ -1,1 +1,3 @@
-export const homeRoutes = [];
+import { HomeScreen } from './home-screen.js';
+
+export const homeRoutes = [{ name: 'Home', getComponent: () => HomeScreen }];

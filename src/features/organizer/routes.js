@@ -1,1 +1,5 @@
-export const organizerRoutes = [];
+import { OrganizerScreen } from './organizer-screen.js';
+
+export const organizerRoutes = [
+  { name: 'Organizer', getComponent: () => OrganizerScreen },
+];

@@ -13,9 +13,9 @@ import {
 
 /**
  * `transform` follows the fingers on the UI thread. `layoutScale` catches up when
- * a gesture ends, and the drawers are then laid out again with more detail.
+ * a gesture ends, and the caller can then lay its content out again with more detail.
  */
-export function useCabinetZoom(limits, panPointerCount) {
+export function useZoom(limits, panPointerCount) {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const [layoutScale, setLayoutScale] = useState(1);
   const isZoomed = layoutScale > 1;

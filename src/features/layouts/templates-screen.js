@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { Button } from '../../common/button.js';
+import { Chip, ChipRow } from '../../common/chip.js';
+import { ScrollScreen } from '../../common/screen.js';
+import { LayoutTile, TileGrid } from '../../components/layout-tile.js';
+import { TEMPLATES } from './templates.js';
+
+const FILTERS = [
+  { label: 'All', type: null },
+  { label: 'Caddies', type: 'caddy' },
+  { label: 'Cabinets', type: 'cabinet' },
+  { label: 'Modular grid', type: 'baseplate' },
+];
+
+export function TemplatesScreen({ navigation }) {
+  const [selectedType, setSelectedType] = useState(null);
+  const templates = TEMPLATES.filter(
+    ({ type }) => selectedType === null || type === selectedType,
+  );
+  return (
+    <ScrollScreen
+      title="Choose a layout"
+      footer={
+        <Button
+          label="Start from a blank grid"
+          icon="grid"
+          variant="secondary"
+          onPress={() => navigation.navigate('LayoutEditor')}
+        />
+      }
+    >
+      <ChipRow isInset>
+        {FILTERS.map(({ label, type }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={type === selectedType}
+            onPress={() => setSelectedType(type)}
+          />
+        ))}
+      </ChipRow>
+      <TileGrid>
+        {templates.map(({ id, title, detail, layout }) => (
+          <LayoutTile
+            key={id}
+            layout={layout}
+            title={title}
+            detail={detail}
+            aria-label={`${title}, ${detail}`}
+            onPress={() =>
+              navigation.navigate('LayoutEditor', { templateId: id })
+            }
+          />
+        ))}
+      </TileGrid>
+    </ScrollScreen>
+  );
+}
