@@ -1,8 +1,9 @@
-// Jest runs CommonJS, so these packages are transformed like the project's own files.
-const ES_MODULE_PACKAGES = [
+// Jest runs CommonJS, so packages with these name prefixes are transformed like the project's own files.
+const ES_MODULE_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@shopify',
+  'exifreader',
   'jose',
   'p-limit',
   'react-error-boundary',
@@ -13,9 +14,11 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // Without roots, Jest crawls node_modules at every start.
+  roots: ['__tests__', 'dev', 'functions', 'src', 'test'],
   transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
-    `node_modules/(?!.*(${ES_MODULE_PACKAGES.join('|')}))`,
+    `node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PACKAGE_PREFIXES.join('|')}))`,
   ],
 };
 
@@ -27,6 +30,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['\\.(ui|emulator)\\.test\\.js$'],
+      setupFiles: ['<rootDir>/test/setup/node.js'],
     },
     {
       ...sharedConfig,
@@ -39,12 +43,14 @@ module.exports = {
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/react-native-skia/jestSetup.js',
         '@shopify/flash-list/jestSetup.js',
+        '<rootDir>/test/setup/ui.js',
       ],
     },
     {
       ...sharedConfig,
       displayName: 'emulator',
       testMatch: ['<rootDir>/__tests__/**/*.emulator.test.js'],
+      setupFiles: ['<rootDir>/test/setup/node.js'],
     },
   ],
 };

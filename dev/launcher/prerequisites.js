@@ -1,0 +1,44 @@
+import which from 'which';
+
+const CHROMIUM_COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+export const JAVA = {
+  name: 'Java',
+  commands: ['java'],
+  remedy: 'Install JDK 21, which the Firestore emulator runs on.',
+};
+
+export const FIREBASE_CLI = {
+  name: 'The Firebase CLI',
+  commands: ['firebase'],
+  remedy: 'Install it with `npm install --global firebase-tools`.',
+};
+
+export const CHROMIUM = {
+  name: 'Chromium',
+  commands: process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : CHROMIUM_COMMANDS,
+  remedy: 'Install it, or set CHROMIUM_PATH to its executable.',
+};
+
+export function findExecutable({ commands }) {
+  return commands
+    .map(command => which.sync(command, { nothrow: true }))
+    .find(Boolean);
+}
+
+/** Throws one error that names every missing prerequisite. */
+export function checkPrerequisites(prerequisites) {
+  const messages = prerequisites
+    .filter(prerequisite => !findExecutable(prerequisite))
+    .map(({ name, remedy }) => `${name} was not found. ${remedy}`);
+  if (messages.length > 0) {
+    throw new Error(messages.join('\n'));
+  }
+}

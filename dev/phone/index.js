@@ -1,0 +1,22 @@
+import { AppRegistry } from 'react-native';
+import appManifest from '../../app.json';
+import { App } from '../../src/App.js';
+import { createDeviceServices } from '../../src/services/create-device-services.js';
+import { createTokenPersistence } from '../../src/services/firebase/token-persistence.js';
+import { createEmulatorServices } from '../create-emulator-services.js';
+import { createFakeBilling } from '../stand-ins/fake-billing.js';
+
+const deviceServices = createDeviceServices({ linkHost: 'drawerdex.test' });
+const { openStorage } = deviceServices;
+const services = {
+  ...deviceServices,
+  ...createEmulatorServices(createTokenPersistence(openStorage('tokens'))),
+  // The emulated functions verify only the receipts of the test store.
+  billing: createFakeBilling({ storage: openStorage('test-store') }),
+};
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appManifest.name, () => Root);

@@ -1,0 +1,3 @@
+import { applyEmulatorEnvironment } from '../../dev/emulator-environment.js';
+
+applyEmulatorEnvironment();
