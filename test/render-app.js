@@ -35,7 +35,11 @@ export async function renderApp({
   const { session, services, server, stopSync } = await createTestSession({
     ...options,
     profile: { email, displayName, ...options.profile },
-    functions: { accounts: handleFakeAccountsCall, ...options.functions },
+    functions: {
+      accounts: handleFakeAccountsCall,
+      sharing: () => null,
+      ...options.functions,
+    },
   });
   stopSync();
   const auth = createFakeAuth({ signedInUserId: isSignedIn ? id : undefined });

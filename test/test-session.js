@@ -5,9 +5,9 @@ import { createFakeDeviceServices } from './fake-device-services.js';
 import { createMemoryServer } from './memory-server.js';
 import { seedAccount } from './server-accounts.js';
 
-const stopFunctions = [];
+const stopFunctions = new Set();
 
-afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
+afterEach(() => stopFunctions.forEach(stop => stop()));
 
 /** The services of one device. `backend.callFunction` is a `jest.fn`. */
 export function createTestServices({
@@ -33,8 +33,12 @@ export function launchSession(services, options) {
     services,
     ...options,
   });
-  const stopSync = session.sync.startSync();
-  stopFunctions.push(stopSync);
+  const stopLoop = session.sync.startSync();
+  function stopSync() {
+    stopFunctions.delete(stopSync);
+    stopLoop();
+  }
+  stopFunctions.add(stopSync);
   return { session, stopSync };
 }
 

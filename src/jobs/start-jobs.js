@@ -1,6 +1,7 @@
 import { startAlertScheduler } from './alerts/alert-scheduler.js';
 import { startDateRefresher } from './date-refresher.js';
 import { startPhotoJobs } from './photos/photo-jobs.js';
+import { startPurchaseUpdates } from './purchase-updates.js';
 import { startSearchIndexer } from './search-indexer.js';
 
 /** Starts the background work of a session and returns its stop function. */
@@ -10,6 +11,7 @@ export function startJobs(session) {
     startSearchIndexer(session),
     startPhotoJobs(session),
     startAlertScheduler(session),
+    startPurchaseUpdates(session),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

@@ -1,6 +1,11 @@
 export { selectCategories } from './selectors/categories.js';
 export { selectDeletedRecords } from './selectors/deleted-records.js';
-export { selectItem, selectItemIds, selectItems } from './selectors/items.js';
+export {
+  findPlacement,
+  selectItem,
+  selectItemIds,
+  selectItems,
+} from './selectors/items.js';
 export {
   selectDrawer,
   selectDrawerByQrCode,

@@ -2,7 +2,7 @@ import pick from 'lodash/pick.js';
 import { v4 as createUuid } from 'uuid';
 import {
   createDelete,
-  createQuantityAdjustment,
+  createQuantityCount,
   createQuantityMove,
   createRestore,
   createUpsert,
@@ -36,7 +36,7 @@ export function createItem(
     changes: [
       createUpsert('items', itemId, fields),
       ...placements.map(({ drawerId, quantity }) =>
-        createQuantityAdjustment({ itemId, drawerId, delta: quantity }),
+        createQuantityCount({ itemId, drawerId, quantity }),
       ),
     ],
     undoChanges: [createDelete('items', itemId)],

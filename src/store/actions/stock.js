@@ -4,16 +4,12 @@ import {
   createQuantityCount,
   createQuantityMove,
 } from '#domain/changes';
-import { selectDrawer, selectItem } from '../selectors.js';
+import { findPlacement, selectDrawer, selectItem } from '../selectors.js';
 import {
   refuseMissingRecord,
   submitChanges,
   submitItemEdits,
 } from './submit.js';
-
-function findPlacement(item, drawerId) {
-  return item.placements.find(placement => placement.drawerId === drawerId);
-}
 
 /** An adjustment of 0 lists the item in the drawer without changing its stock. */
 function createEmptyPlacement(itemId, drawerId) {

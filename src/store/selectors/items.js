@@ -85,6 +85,10 @@ export const selectItem = createCachedSelector('items', (inventory, itemId) => {
   };
 });
 
+export function findPlacement(item, drawerId) {
+  return item.placements.find(placement => placement.drawerId === drawerId);
+}
+
 export const selectItemIds = createListSelector(inventory =>
   inventory.listReplicas().flatMap(replica =>
     replica

@@ -1,0 +1,61 @@
+import { updateItem } from '../../../src/store/actions/items.js';
+import { createInventory } from '../../../test/factories.js';
+import { createHouseholdDevices } from '../../../test/household-devices.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const inventory = createInventory({ items: [{ name: 'Nut' }] });
+
+test('keeps concurrent edits to different fields', async () => {
+  const { owner, member } = await createHouseholdDevices({ inventory });
+  updateItem(member.session, 'item-1', { name: 'Hex nut' });
+  updateItem(owner.session, 'item-1', { notes: 'Zinc plated' });
+
+  await owner.syncOnce();
+  await member.syncOnce();
+
+  expect(member.getItem()).toMatchObject({
+    name: 'Hex nut',
+    notes: 'Zinc plated',
+  });
+});
+
+test('keeps the later rename when the earlier device’s clock is a day fast', async () => {
+  const { owner, member } = await createHouseholdDevices({
+    inventory,
+    memberClockSkewMs: DAY_MS,
+  });
+  updateItem(member.session, 'item-1', { name: 'Earlier name' });
+  await owner.syncOnce();
+  updateItem(owner.session, 'item-1', { name: 'Later name' });
+  await owner.syncOnce();
+
+  await member.syncOnce();
+
+  expect(member.getItem().name).toBe('Later name');
+});
+
+test('keeps an edit visible when a pull finishes while it is pending', async () => {
+  const { owner, member } = await createHouseholdDevices({ inventory });
+  updateItem(owner.session, 'item-1', {
+    name: 'Pulled name',
+    notes: 'Pulled notes',
+  });
+  await owner.syncOnce();
+  const { database } = member.services;
+  const { listDocuments } = database;
+  jest.spyOn(database, 'listDocuments').mockImplementationOnce((...args) => {
+    updateItem(member.session, 'item-1', { name: 'Pending name' });
+    member.services.backend.callFunction.mockRejectedValue(
+      new Error('No response'),
+    );
+    return listDocuments(...args);
+  });
+  member.restartApp();
+
+  await member.syncOnce();
+
+  expect(member.getItem()).toMatchObject({
+    name: 'Pending name',
+    notes: 'Pulled notes',
+  });
+});
