@@ -1,1 +1,5 @@
-export const searchRoutes = [];
+import { SearchScreen } from './search-screen.js';
+
+export const searchRoutes = [
+  { name: 'Search', getComponent: () => SearchScreen },
+];

@@ -26,7 +26,9 @@ export function createRangeFinder(matches) {
   return function findMatchRanges(text) {
     const ranges = [];
     visitTerms(tokenizeText(text), (type, termText, firstToken, lastToken) => {
-      if (matchKeys.has(`${type}:${termText}`)) {
+      // A prefix of a token is also a prefix of the pair that begins with it.
+      const isCovered = ranges.some(({ start }) => start === firstToken.start);
+      if (!isCovered && matchKeys.has(`${type}:${termText}`)) {
         ranges.push({ start: firstToken.start, end: lastToken.end });
       }
     });

@@ -9,6 +9,7 @@ const MIXED_FRACTION_PATTERN = new RegExp(
   'iy',
 );
 const FRACTION_PATTERN = new RegExp(FRACTION, 'y');
+const PLAIN_INTEGER_PATTERN = /[1-9]\d{0,6}(?![^x]?[\d¼-¾⅓-⅞])/y;
 const THREAD_PATTERN = /m(\d{1,2}(?:[.,]\d(?!\d))?)/iy;
 const GAUGE_PATTERN = /# ?(\d{1,3})/y;
 // IEC 60062 (RKM) code, in which the prefix replaces the decimal point: 4k7, 3V3, 2n2F.
@@ -63,8 +64,9 @@ function parseRkmCode([, whole, prefix, decimals, symbol = '']) {
   };
 }
 
-// In order of precedence.
+// In order of precedence. Plain integers are first only because they are the most common.
 const NUMBER_FORMATS = [
+  { pattern: PLAIN_INTEGER_PATTERN, parse: match => parseDecimal(match[0]) },
   { pattern: THREAD_PATTERN, parse: parseThread },
   { pattern: GAUGE_PATTERN, parse: parseGauge },
   { pattern: RKM_PATTERN, parse: parseRkmCode },

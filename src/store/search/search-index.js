@@ -1,28 +1,32 @@
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import { listSecondaryFields, NAME_WEIGHT } from './document-fields.js';
 import { createPosting } from './postings.js';
 import { QUERY_PLANNERS } from './query-plans.js';
 import { getSpecificity, rankEntries } from './ranking.js';
-import { visitTerms } from './terms.js';
 import { tokenizeText } from './tokenizer.js';
-import { addPosting, createVocabulary, removePosting } from './vocabulary.js';
+import {
+  addText,
+  addTokens,
+  createVocabulary,
+  removeText,
+} from './vocabulary.js';
 
 // Padded digits give natural order (A2 before A10) without Intl.Collator, which on Android calls Java for each comparison.
 function createSortKey(name) {
   return name.toLowerCase().replace(/\d+/g, digits => digits.padStart(8, '0'));
 }
 
-function updatePostings(index, entry, nameTokens, updatePosting) {
-  const updateField = (tokens, weight) => {
-    const posting = createPosting(entry.slot, weight);
-    visitTerms(tokens, (type, text) =>
-      updatePosting(index.vocabulary, type, text, posting),
-    );
-  };
-  updateField(nameTokens, NAME_WEIGHT);
-  listSecondaryFields(entry.searchDocument).forEach(({ text, weight }) =>
-    updateField(tokenizeText(text), weight),
-  );
+function insertEntry(sortedEntries, entry) {
+  let lowIndex = 0;
+  let highIndex = sortedEntries.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (sortedEntries[middleIndex].sortKey <= entry.sortKey) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  sortedEntries.splice(lowIndex, 0, entry);
 }
 
 export function getDocument(index, id) {
@@ -39,11 +43,16 @@ export function removeDocument(index, id) {
   if (!entry) {
     return;
   }
-  const nameTokens = tokenizeText(entry.searchDocument.name);
-  updatePostings(index, entry, nameTokens, removePosting);
+  const { searchDocument, slot } = entry;
+  [
+    { text: searchDocument.name, weight: NAME_WEIGHT },
+    ...listSecondaryFields(searchDocument),
+  ].forEach(({ text, weight }) =>
+    removeText(index.vocabulary, text, createPosting(slot, weight)),
+  );
   index.entriesById.delete(id);
   index.sortedEntries.splice(index.sortedEntries.indexOf(entry), 1);
-  index.freeSlots.push(entry.slot);
+  index.freeSlots.push(slot);
 }
 
 /** Adds `searchDocument`, replacing any document with the same id. */
@@ -51,18 +60,21 @@ export function setDocument(index, searchDocument) {
   const { id, name } = searchDocument;
   removeDocument(index, id);
   const nameTokens = tokenizeText(name);
+  const slot = index.freeSlots.pop() ?? index.slotCount++;
   const entry = {
     id,
     searchDocument,
-    slot: index.freeSlots.pop() ?? index.slotCount++,
+    slot,
     sortKey: createSortKey(name),
     initial: name.charAt(0).toLowerCase(),
     specificity: getSpecificity(nameTokens),
   };
-  updatePostings(index, entry, nameTokens, addPosting);
+  addTokens(index.vocabulary, nameTokens, createPosting(slot, NAME_WEIGHT));
+  listSecondaryFields(searchDocument).forEach(({ text, weight }) =>
+    addText(index.vocabulary, text, createPosting(slot, weight)),
+  );
   index.entriesById.set(id, entry);
-  const sortedIndex = sortedLastIndexBy(index.sortedEntries, entry, 'sortKey');
-  index.sortedEntries.splice(sortedIndex, 0, entry);
+  insertEntry(index.sortedEntries, entry);
 }
 
 /** A document is `{ id, name, brand?, categoryName?, notes?, barcode?, customFields?, drawerLabels? }`. */

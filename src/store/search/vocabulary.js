@@ -1,39 +1,75 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { TERM_TYPES } from './terms.js';
+import { TERM_TYPES, visitTerms } from './terms.js';
+import { tokenizeText } from './tokenizer.js';
 
 /** Maps each term to its postings, and keeps the words in a radix tree for prefix and fuzzy lookup. */
 export function createVocabulary() {
   return {
     dictionaries: Object.fromEntries(TERM_TYPES.map(type => [type, new Map()])),
     wordTree: new SearchableMap(),
+    postingListsByText: new Map(),
   };
 }
 
-export function addPosting(vocabulary, type, text, posting) {
-  const postings = vocabulary.dictionaries[type].get(text);
-  if (!postings) {
-    vocabulary.dictionaries[type].set(text, [posting]);
-    if (type === 'word') {
-      vocabulary.wordTree.set(text, text);
-    }
-  } else if (postings[postings.length - 1] !== posting) {
+function addPosting(postings, posting) {
+  if (postings[postings.length - 1] !== posting) {
     postings.push(posting);
   }
 }
 
-export function removePosting(vocabulary, type, text, posting) {
-  const postings = getPostings(vocabulary, type, text);
-  const index = postings.indexOf(posting);
-  if (index === -1) {
-    return;
-  }
-  postings.splice(index, 1);
-  if (postings.length === 0) {
-    vocabulary.dictionaries[type].delete(text);
-    if (type === 'word') {
-      vocabulary.wordTree.delete(text);
+/** Adds `posting` under each term of `tokens` and returns those terms' posting lists. */
+export function addTokens(vocabulary, tokens, posting) {
+  const { dictionaries, wordTree } = vocabulary;
+  const postingLists = [];
+  visitTerms(tokens, (type, text) => {
+    let postings = dictionaries[type].get(text);
+    if (postings) {
+      addPosting(postings, posting);
+    } else {
+      postings = [posting];
+      dictionaries[type].set(text, postings);
+      if (type === 'word') {
+        wordTree.set(text, text);
+      }
     }
+    postingLists.push(postings);
+  });
+  return postingLists;
+}
+
+/** Like addTokens, but tokenizes each distinct `text` once: many items share a brand, category or drawer label. */
+export function addText(vocabulary, text, posting) {
+  const postingLists = vocabulary.postingListsByText.get(text);
+  if (postingLists) {
+    postingLists.forEach(postings => addPosting(postings, posting));
+  } else {
+    vocabulary.postingListsByText.set(
+      text,
+      addTokens(vocabulary, tokenizeText(text), posting),
+    );
   }
+}
+
+function deleteTerm(vocabulary, type, text) {
+  vocabulary.dictionaries[type].delete(text);
+  vocabulary.postingListsByText.clear();
+  if (type === 'word') {
+    vocabulary.wordTree.delete(text);
+  }
+}
+
+export function removeText(vocabulary, text, posting) {
+  visitTerms(tokenizeText(text), (type, termText) => {
+    const postings = getPostings(vocabulary, type, termText);
+    const index = postings.indexOf(posting);
+    if (index === -1) {
+      return;
+    }
+    postings.splice(index, 1);
+    if (postings.length === 0) {
+      deleteTerm(vocabulary, type, termText);
+    }
+  });
 }
 
 export function getPostings(vocabulary, type, text) {

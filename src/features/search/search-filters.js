@@ -1,0 +1,49 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { normalizeName } from '#domain/text';
+import { selectCategories, selectItem } from '../../store/selectors.js';
+
+export const EMPTY_FILTERS = {
+  organizerId: null,
+  categoryName: null,
+  isLowStock: false,
+};
+
+export function isInOrganizer(placement, organizerId) {
+  return placement.drawer?.organizerId === organizerId;
+}
+
+// Categories are filtered by name because each household member has their own.
+export function listCategoryNames(categories) {
+  return uniqBy(
+    categories.map(category => category.name),
+    normalizeName,
+  );
+}
+
+function selectCategoryIds(inventory, categoryName) {
+  return selectCategories(inventory)
+    .filter(({ name }) => normalizeName(name) === normalizeName(categoryName))
+    .map(category => category.id);
+}
+
+/** Returns null without filters, which spares useInventory a comparison of every result. */
+export function selectFilteredItemIds(inventory, itemIds, filters) {
+  const { organizerId, categoryName, isLowStock } = filters;
+  if (!organizerId && !categoryName && !isLowStock) {
+    return null;
+  }
+  const categoryIds =
+    categoryName && selectCategoryIds(inventory, categoryName);
+  return itemIds.filter(itemId => {
+    const item = selectItem(inventory, itemId);
+    return (
+      item !== null &&
+      (!isLowStock || item.isLow) &&
+      (!categoryName || categoryIds.includes(item.categoryId)) &&
+      (!organizerId ||
+        item.placements.some(placement =>
+          isInOrganizer(placement, organizerId),
+        ))
+    );
+  });
+}
