@@ -9,12 +9,15 @@ initializeApp();
 
 export const {
   accounts,
+  billing,
   commitChanges,
   eraseExpiredRecords,
   getSharedOrganizer,
   lookUpBarcode,
   media,
   photoSearch,
+  receiveAppStoreNotification,
+  receivePlayNotification,
   sharing,
 } = createFunctions({
   secrets: SECRET_KEYS,

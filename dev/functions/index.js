@@ -9,11 +9,13 @@ import { SMTP_URL } from '../config.js';
 import { DATA_DIRECTORY } from '../launcher/paths.js';
 import { createDiskMediaStore } from './stand-ins/disk-media-store.js';
 import { createPixelDescriber } from './stand-ins/pixel-describer.js';
+import { testStore } from './stand-ins/test-store.js';
 
 initializeApp();
 
 export const {
   accounts,
+  billing,
   commitChanges,
   eraseExpiredRecords,
   getSharedOrganizer,
@@ -31,4 +33,5 @@ export const {
   mediaStore: createDiskMediaStore(path.join(DATA_DIRECTORY, 'media')),
   photoDescriber: createPixelDescriber(),
   barcodeSource: createFakeBarcodeSource(),
+  billingStores: { 'test-store': testStore },
 });

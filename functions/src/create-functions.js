@@ -1,6 +1,7 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { createAccountFunctions } from './accounts/functions.js';
 import { createBarcodeFunctions } from './barcodes/functions.js';
+import { createBillingFunctions } from './billing/functions.js';
 import { createDocumentStore } from './common/document-store.js';
 import { createInventoryFunctions } from './inventory/functions.js';
 import { createPhotoFunctions } from './photos/functions.js';
@@ -20,6 +21,7 @@ export function createFunctions({ secrets = [], ...services }) {
   return {
     ...createAccountFunctions(dependencies),
     ...createBarcodeFunctions(dependencies),
+    ...createBillingFunctions(dependencies),
     ...createInventoryFunctions(dependencies),
     ...createPhotoFunctions(dependencies),
     ...createSharingFunctions(dependencies),

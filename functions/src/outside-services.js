@@ -1,4 +1,6 @@
 import { createBarcodeSource } from './barcodes/barcode-source.js';
+import { createAppStore } from './billing/app-store.js';
+import { createPlayStore } from './billing/play-store.js';
 import { readConfig } from './common/config.js';
 import { createUserError } from './common/user-error.js';
 import { createMailer } from './mail/mailer.js';
@@ -20,6 +22,13 @@ const BARCODE_SOURCE_KEYS = {
   sourceName: 'BARCODE_SOURCE_NAME',
   contactEmail: 'CONTACT_EMAIL',
 };
+
+const APP_STORE_KEYS = {
+  appAppleId: 'APP_STORE_APP_ID',
+  bundleId: 'APP_STORE_BUNDLE_ID',
+};
+
+const PLAY_STORE_KEYS = { packageName: 'PLAY_PACKAGE_NAME' };
 
 const UNAVAILABLE_MAILER = {
   async sendMail() {
@@ -51,5 +60,9 @@ export function createOutsideServices(env) {
       env,
       BARCODE_SOURCE_KEYS,
     ),
+    billingStores: {
+      'app-store': createIfEnabled(createAppStore, env, APP_STORE_KEYS),
+      'play-store': createIfEnabled(createPlayStore, env, PLAY_STORE_KEYS),
+    },
   };
 }
