@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { deleteApp } from 'firebase-admin/app';
 import { createDefaultAccess } from '#domain/access';
 import { createQuantityCount, createUpsert } from '#domain/changes';
-import { AUTH_URL, FIREBASE_CONFIG, PROJECT_ID } from '../dev/config.js';
+import { app, auth, firestore } from '../dev/emulator-admin.js';
 import { createDocumentStore } from '../functions/src/common/document-store.js';
 import { createInventoryFunctions } from '../functions/src/inventory/functions.js';
 import { createFirestoreMediaStore } from '../functions/src/photos/firestore-media-store.js';
 import { createFakeMailer } from './fake-mailer.js';
 
-const app = initializeApp({ projectId: PROJECT_ID });
-export const firestore = getFirestore(app);
-export const auth = getAuth(app);
+export { getIdToken } from '../dev/emulator-requests.js';
+export { auth, firestore };
 
 afterAll(async () => {
   await firestore.terminate();
@@ -88,20 +85,6 @@ export async function callAs(callable, user, data) {
     ? { uid: user.userId, token: user.token }
     : undefined;
   return callable.run({ auth: requestAuth, data });
-}
-
-/** Signs in with the password and returns the encoded ID token. */
-export async function getIdToken({ email, password }) {
-  const response = await fetch(
-    `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=${FIREBASE_CONFIG.apiKey}`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ email, password, returnSecureToken: true }),
-    },
-  );
-  const { idToken } = await response.json();
-  return idToken;
 }
 
 export async function readDocument(path) {

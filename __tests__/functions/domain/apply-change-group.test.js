@@ -1,0 +1,271 @@
+import { randomUUID } from 'node:crypto';
+import range from 'lodash/range.js';
+import {
+  createDelete,
+  createRestore,
+  createUpsert,
+  getGroupTimestamp,
+  MAX_BATCH_CHANGE_COUNT,
+} from '#domain/changes';
+import { getPhotoUrl } from '#domain/photos';
+import {
+  A1,
+  buildAdjustment,
+  buildCount,
+  createDomainInventory,
+  ITEM_ID,
+} from '../../../test/domain-inventory.js';
+import { createInventory, ORGANIZER_ID } from '../../../test/factories.js';
+
+const DELAYED = { ageMs: 1500 };
+const [NEW_ORGANIZER_CHANGES] = createInventory({
+  organizers: [{ id: 'organizer-2' }],
+});
+
+const buildItemEdit = fields => [createUpsert('items', ITEM_ID, fields)];
+const createPhotoUpsert = (id, fields) =>
+  createUpsert('itemPhotos', id, {
+    itemId: ITEM_ID,
+    url: getPhotoUrl(randomUUID()),
+    position: 0,
+    ...fields,
+  });
+
+let inventory;
+const getItem = () => inventory.getRecord('items', ITEM_ID);
+
+beforeEach(() => {
+  inventory = createDomainInventory({ items: [{ name: 'M3 nut' }] });
+});
+
+describe('fields', () => {
+  test('keeps concurrent edits of different fields', () => {
+    inventory.applyChanges(buildItemEdit({ name: 'M4 nut' }));
+    inventory.applyChanges(buildItemEdit({ notes: 'Brass' }), DELAYED);
+
+    expect(getItem()).toMatchObject({ name: 'M4 nut', notes: 'Brass' });
+  });
+
+  test('keeps the later edit of one field', () => {
+    inventory.applyChanges(buildItemEdit({ name: 'Later' }));
+    inventory.applyChanges(buildItemEdit({ name: 'Earlier' }), DELAYED);
+
+    expect(getItem().name).toBe('Later');
+  });
+
+  test('gives a tie to the later arrival', () => {
+    inventory.applyChanges(buildItemEdit({ name: 'First' }));
+    inventory.applyChanges(buildItemEdit({ name: 'Second' }), { ageMs: 1000 });
+
+    expect(getItem().name).toBe('Second');
+  });
+
+  test('stamps a group above its target when the clock is slow', () => {
+    const timestamp = getGroupTimestamp(
+      inventory,
+      buildItemEdit({ name: 'M4 nut' }),
+      5,
+    );
+
+    expect(timestamp).toBe(getItem().updatedAt + 1);
+  });
+
+  test('replaces an unpaired surrogate, which Firestore cannot store', () => {
+    inventory.applyChanges(buildItemEdit({ name: '🔩🔩'.slice(0, 3) }));
+
+    expect(getItem().name).toBe('🔩\uFFFD');
+  });
+});
+
+describe('validation', () => {
+  test.each([
+    ['a blank name', buildItemEdit({ name: '  ' })],
+    ['a name of 121 characters', buildItemEdit({ name: 'x'.repeat(121) })],
+    ['a date that does not exist', buildItemEdit({ expiresOn: '2027-02-30' })],
+    ['a wrong check digit', buildItemEdit({ barcode: '0050000463917' })],
+    [
+      'a reserved custom field name',
+      buildItemEdit({ customFields: { __id__: 1 } }),
+    ],
+    ['a nested custom field', buildItemEdit({ customFields: { size: [1] } })],
+    ['a revision', buildItemEdit({ revision: 99 })],
+    ['a descriptor', [createPhotoUpsert('photo-1', { descriptor: 'nut' })]],
+    ['a photo author', [createPhotoUpsert('photo-1', { addedBy: 'user-2' })]],
+    ['a fractional quantity', buildCount(A1, 2.5)],
+    ['a negative count', buildCount(A1, -1)],
+    ['a slash in an id', [createUpsert('items', 'a/b', { name: 'Nut' })]],
+    [
+      'a direct placement write',
+      [createUpsert('placements', 'a', { quantity: 1 })],
+    ],
+    ['a changed drawer position', [createUpsert('drawers', A1, { row: 1 })]],
+    ['a drawer restore', [createRestore('drawers', A1)]],
+    ['a change that is not an object', [null]],
+  ])('refuses %s', (name, changes) => {
+    expect(inventory.applyChanges(changes).code).toBe('invalid-change');
+  });
+
+  test('refuses a group above the change limit', () => {
+    const changes = range(MAX_BATCH_CHANGE_COUNT + 1).flatMap(() =>
+      buildAdjustment(A1, 1),
+    );
+
+    expect(inventory.applyChanges(changes).code).toBe('too-many-changes');
+  });
+
+  test('refuses an edit of a record that was never created', () => {
+    const changes = [createUpsert('items', 'item-2', { notes: 'Brass' })];
+
+    expect(inventory.applyChanges(changes).code).toBe('record-not-found');
+  });
+
+  test('applies nothing of a refused group', () => {
+    inventory.applyChanges([
+      ...buildItemEdit({ name: 'M4 nut' }),
+      createDelete('drawers', A1),
+    ]);
+
+    expect(getItem().name).toBe('M3 nut');
+  });
+});
+
+describe('deletes', () => {
+  beforeEach(() => {
+    inventory.applyChanges([createDelete('items', ITEM_ID)]);
+  });
+
+  test('an edit changes the tombstone without restoring it', () => {
+    inventory.applyChanges(buildItemEdit({ notes: 'Brass' }));
+
+    expect(getItem()).toMatchObject({ notes: 'Brass', deletedAt: 3000 });
+  });
+
+  test('a restore wins over an earlier delete that arrives later', () => {
+    inventory.applyChanges([createRestore('items', ITEM_ID)]);
+    inventory.applyChanges([createDelete('items', ITEM_ID)], DELAYED);
+
+    expect(getItem().deletedAt).toBeNull();
+  });
+
+  test('an erased record cannot be restored', () => {
+    inventory.putRecord('items', { ...getItem(), isErased: true });
+
+    const refusal = inventory.applyChanges([createRestore('items', ITEM_ID)]);
+
+    expect(refusal.code).toBe('record-erased');
+  });
+});
+
+describe('organizer limit', () => {
+  const FREE_PLAN = { organizerLimit: 1 };
+
+  test('refuses a new organizer at the limit', () => {
+    const refusal = inventory.applyChanges(NEW_ORGANIZER_CHANGES, FREE_PLAN);
+
+    expect(refusal).toEqual({ code: 'organizer-limit', organizerLimit: 1 });
+  });
+
+  test('does not count a deleted organizer', () => {
+    inventory.applyChanges([createDelete('organizers', ORGANIZER_ID)]);
+
+    expect(
+      inventory.applyChanges(NEW_ORGANIZER_CHANGES, FREE_PLAN),
+    ).toBeUndefined();
+  });
+
+  test('refuses a restore at the limit', () => {
+    inventory.applyChanges([createDelete('organizers', ORGANIZER_ID)]);
+    inventory.applyChanges(NEW_ORGANIZER_CHANGES);
+
+    const refusal = inventory.applyChanges(
+      [createRestore('organizers', ORGANIZER_ID)],
+      FREE_PLAN,
+    );
+
+    expect(refusal.code).toBe('organizer-limit');
+  });
+
+  test('allows edits above the limit after a downgrade', () => {
+    inventory.applyChanges(NEW_ORGANIZER_CHANGES);
+    const changes = [
+      createUpsert('organizers', ORGANIZER_ID, { name: 'Shed' }),
+    ];
+
+    expect(inventory.applyChanges(changes, FREE_PLAN)).toBeUndefined();
+  });
+});
+
+describe('roles', () => {
+  test('a member can rename an organizer', () => {
+    inventory.applyChanges(
+      [createUpsert('organizers', ORGANIZER_ID, { name: 'Shed' })],
+      { role: 'member' },
+    );
+
+    expect(inventory.getRecord('organizers', ORGANIZER_ID).name).toBe('Shed');
+  });
+
+  test.each([
+    ['create', NEW_ORGANIZER_CHANGES],
+    ['delete', [createDelete('organizers', ORGANIZER_ID)]],
+  ])('a member cannot %s an organizer', (name, changes) => {
+    expect(inventory.applyChanges(changes, { role: 'member' }).code).toBe(
+      'owner-only',
+    );
+  });
+
+  test('a member cannot restore an organizer', () => {
+    inventory.applyChanges([createDelete('organizers', ORGANIZER_ID)]);
+
+    const refusal = inventory.applyChanges(
+      [createRestore('organizers', ORGANIZER_ID)],
+      { role: 'member' },
+    );
+
+    expect(refusal.code).toBe('owner-only');
+  });
+
+  test('a guest cannot edit', () => {
+    const refusal = inventory.applyChanges(buildAdjustment(A1, 1), {
+      role: 'guest',
+    });
+
+    expect(refusal.code).toBe('access-denied');
+  });
+});
+
+describe('photos', () => {
+  const FIVE_PHOTO_CHANGES = range(5).map(index =>
+    createPhotoUpsert(`photo-${index}`),
+  );
+
+  test('records who added a photo', () => {
+    inventory.applyChanges([createPhotoUpsert('photo-1')], {
+      userId: 'user-2',
+      role: 'member',
+    });
+
+    expect(inventory.getRecord('itemPhotos', 'photo-1')).toMatchObject({
+      addedBy: 'user-2',
+      descriptorStatus: 'none',
+    });
+  });
+
+  test('refuses a sixth photo', () => {
+    inventory.applyChanges(FIVE_PHOTO_CHANGES);
+
+    expect(inventory.applyChanges([createPhotoUpsert('photo-5')]).code).toBe(
+      'photo-limit',
+    );
+  });
+
+  test('allows replacing one of five photos in one group', () => {
+    inventory.applyChanges(FIVE_PHOTO_CHANGES);
+    const changes = [
+      createPhotoUpsert('photo-5'),
+      createDelete('itemPhotos', 'photo-0'),
+    ];
+
+    expect(inventory.applyChanges(changes)).toBeUndefined();
+  });
+});
