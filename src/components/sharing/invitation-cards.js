@@ -31,7 +31,7 @@ function useInvitationClaim() {
 
 /** One card for each open household invitation; `style` applies to each. */
 export function InvitationCards({ style }) {
-  const invitations = useSessionState(state => state.access?.invitations ?? []);
+  const invitations = useSessionState(state => state.access.invitations);
   useInvitationClaim();
   return invitations.map(invitation => (
     <InvitationCard

@@ -11,7 +11,7 @@ const FUNCTION_NAME = 'sharing';
 /** Fetches `request`, and again when someone joins or leaves the household. */
 export function useSharingQuery(request) {
   const { backend } = useServices();
-  const ownerIds = useSessionState(state => state.access?.ownerIds);
+  const ownerIds = useSessionState(state => state.access.ownerIds);
   return useServerQuery({
     queryKey: [FUNCTION_NAME, request, ownerIds],
     queryFn: () => backend.callFunction(FUNCTION_NAME, request),

@@ -3,7 +3,7 @@ import { useSharingAction } from './sharing-hooks.js';
 
 /** Returns a function that removes an organizer whose role is 'guest' from the account. */
 export function useLeaveShare() {
-  const shares = useSessionState(state => state.access?.shares ?? []);
+  const shares = useSessionState(state => state.access.shares);
   const { runAction } = useSharingAction();
 
   return function leaveShare(organizer) {
