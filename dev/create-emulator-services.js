@@ -5,6 +5,7 @@ import {
   createFirebaseClients,
   createFirebaseServices,
 } from '../src/services/firebase/create-firebase-services.js';
+import { createTokenPersistence } from '../src/services/firebase/token-persistence.js';
 import {
   AUTH_URL,
   FIREBASE_CONFIG,
@@ -14,10 +15,10 @@ import {
 } from './config.js';
 
 /** Creates the app's real Firebase services, connected to the emulators. */
-export function createEmulatorServices(persistence) {
+export function createEmulatorServices(openStorage) {
   const clients = createFirebaseClients({
     firebaseConfig: FIREBASE_CONFIG,
-    persistence,
+    persistence: createTokenPersistence(openStorage('tokens')),
   });
   connectAuthEmulator(clients.auth, AUTH_URL, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, HOST, PORTS.firestore);

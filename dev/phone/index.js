@@ -2,7 +2,6 @@ import { AppRegistry } from 'react-native';
 import appManifest from '../../app.json';
 import { App } from '../../src/App.js';
 import { createDeviceServices } from '../../src/services/create-device-services.js';
-import { createTokenPersistence } from '../../src/services/firebase/token-persistence.js';
 import { createEmulatorServices } from '../create-emulator-services.js';
 import { createFakeBilling } from '../stand-ins/fake-billing.js';
 
@@ -10,7 +9,7 @@ const deviceServices = createDeviceServices({ linkHost: 'drawerdex.test' });
 const { openStorage } = deviceServices;
 const services = {
   ...deviceServices,
-  ...createEmulatorServices(createTokenPersistence(openStorage('tokens'))),
+  ...createEmulatorServices(openStorage),
   // The emulated functions verify only the receipts of the test store.
   billing: createFakeBilling({ storage: openStorage('test-store') }),
 };

@@ -1,4 +1,3 @@
-import { browserLocalPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import appManifest from '../../app.json';
 import { App } from '../../src/App.js';
@@ -6,9 +5,10 @@ import { createEmulatorServices } from '../create-emulator-services.js';
 import { createStandInServices } from '../stand-ins/create-stand-in-services.js';
 
 export async function runApp() {
+  const standInServices = await createStandInServices();
   const services = {
-    ...(await createStandInServices()),
-    ...createEmulatorServices(browserLocalPersistence),
+    ...standInServices,
+    ...createEmulatorServices(standInServices.openStorage),
   };
 
   AppRegistry.registerComponent(appManifest.name, () => App);

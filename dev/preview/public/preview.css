@@ -71,3 +71,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* React Native positions every view relatively, so a later sibling paints above an absolute one. */
+svg {
+  position: relative;
+}
