@@ -42,7 +42,7 @@ export function NoResults({ search, photoSearchAction, onClearFilters }) {
     <EmptyState
       icon="magnify-close"
       title="No match"
-      message={`Nothing matches “${name}”. Try fewer words.`}
+      message={`Nothing in your drawers matches “${name}”.`}
       action={addAction}
       secondaryAction={photoSearchAction}
     />

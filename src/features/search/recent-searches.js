@@ -45,6 +45,7 @@ export function RecentSearches({ photoSearchAction, onSelect }) {
             key={query}
             icon="history"
             title={query}
+            aria-label={query}
             onPress={() => onSelect(query)}
           />
         ))}

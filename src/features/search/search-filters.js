@@ -26,15 +26,12 @@ function selectCategoryIds(inventory, categoryName) {
     .map(category => category.id);
 }
 
-/** Returns null without filters, which spares useInventory a comparison of every result. */
-export function selectFilteredItemIds(inventory, itemIds, filters) {
+/** Returns a predicate over item ids. */
+export function createItemFilter(inventory, filters) {
   const { organizerId, categoryName, isLowStock } = filters;
-  if (!organizerId && !categoryName && !isLowStock) {
-    return null;
-  }
   const categoryIds =
     categoryName && selectCategoryIds(inventory, categoryName);
-  return itemIds.filter(itemId => {
+  return itemId => {
     const item = selectItem(inventory, itemId);
     return (
       item !== null &&
@@ -45,5 +42,12 @@ export function selectFilteredItemIds(inventory, itemIds, filters) {
           isInOrganizer(placement, organizerId),
         ))
     );
-  });
+  };
+}
+
+/** Returns null without filters, which spares useInventory a comparison of every result. */
+export function selectFilteredItemIds(inventory, itemIds, filters) {
+  return Object.values(filters).some(Boolean)
+    ? itemIds.filter(createItemFilter(inventory, filters))
+    : null;
 }

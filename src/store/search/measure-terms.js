@@ -2,6 +2,7 @@ import { findUnits, formatQuantity } from './units.js';
 
 const MILLIMETERS = findUnits('mm');
 const INCHES = findUnits('in');
+const MAX_DIMENSION_COUNT = 4;
 const CAPACITANCE_SPELLINGS = ['uf', 'nf', 'pf'];
 
 function formatNumber({ notation, numberText, value }) {
@@ -24,12 +25,15 @@ export function formatDimension(left, right) {
 
 /** The measures that times signs connect to `tokens[index]`, itself included. */
 function getDimensionMeasures(tokens, index) {
+  const isConnected = otherIndex =>
+    tokens[otherIndex]?.followsTimesSign &&
+    Math.abs(otherIndex - index) < MAX_DIMENSION_COUNT;
   let firstIndex = index;
   let lastIndex = index;
-  while (tokens[firstIndex].followsTimesSign) {
+  while (isConnected(firstIndex)) {
     firstIndex -= 1;
   }
-  while (tokens[lastIndex + 1]?.followsTimesSign) {
+  while (isConnected(lastIndex + 1)) {
     lastIndex += 1;
   }
   return tokens.slice(firstIndex, lastIndex + 1);

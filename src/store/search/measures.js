@@ -5,23 +5,28 @@ import { findUnits, normalizeUnitSpelling } from './units.js';
 const FRACTION = String.raw`(?:\d?[13579]/(?:16|32|64|[136]$)|[1357]/8|[13]/4|[12]/3|1/(?:10|20|[256]))(?!\d)|[¼-¾⅓-⅞]`;
 // The whole part is neither a thread pitch (8-32 1/2") nor a resistance (10 1/4W).
 const MIXED_FRACTION_PATTERN = new RegExp(
-  String.raw`(?<![\d"]-)(\d{1,2})(?:[ -]|(?=\D))(${FRACTION})(?! ?w(?:att)?\b)`,
+  String.raw`(?<![\d"]-)(\d{1,2})(?: +|-|(?=\D))(${FRACTION})(?! *w(?:att)?\b)`,
   'iy',
 );
 const FRACTION_PATTERN = new RegExp(FRACTION, 'y');
 const PLAIN_INTEGER_PATTERN = /[1-9]\d{0,6}(?![^x]?[\d¼-¾⅓-⅞])/y;
-const THREAD_PATTERN = /m(\d{1,2}(?:[.,]\d(?!\d))?)/iy;
-const GAUGE_PATTERN = /# ?(\d{1,3})/y;
-// IEC 60062 (RKM) code, in which the prefix replaces the decimal point: 4k7, 3V3, 2n2F.
-const RKM_PATTERN = /(\d{1,3})([rkmunpv])(\d{1,2})(?: ?(?:ohms?|Ω)|([fh]))?/iy;
+const THREAD_PATTERN = /m(?: +(?=[\d.,]+ *[x*]))?(\d{1,2}(?:[.,]\d(?!\d))?)/iy;
+const GAUGE_PATTERN = /#(\d{1,3})/y;
+// IEC 60062 (RKM) code, in which the prefix replaces the decimal point: 4k7, 3V3, 2n2F, R47.
+const RKM_PATTERN =
+  /(\d{1,3}|(?=r\d\d))([rkmunpv])(\d{1,2})(?: *(?:ohms?|Ω)|([fh]))?/iy;
 const THOUSANDS_PATTERN = /[1-9]\d{0,2}(?:,\d{3})+(?!\d)/y;
 // A leading zero (0805) or more than 7 digits marks a part number. 3,4,5 is a list.
 const DECIMAL_PATTERN =
-  /(?!0\d\d)\d{1,7}(?:\.\d+|(?<!\d,\d+),\d+(?![\d/]|[.,]\d))?|\.\d+/y;
+  /(?!0\d\d)\d{1,7}(?!\d)(?:\.\d+|(?<!\d,\d+),\d+(?![\d/]|[.,]\d))?|\.\d+/y;
 
+// A unit's letters end with the word, before AC or DC (12VDC), or before a times sign
+// (6mmx3). Without the exception, "10 max" would be 10 mA times something.
 const UNIT_PATTERN =
-  /([ -]?)(?!max)(''|["'%]|[a-zΩ]+?(?: ohms?| Ω)?(?=[ad]c\b|x\d|x?(?![a-zΩ\dÀ-ž])))/iy;
+  /(-| *)(?!max)(''|["'%]|[a-zΩ]+?(?: +(?:ohms?|Ω))?(?=[ad]c\b|x\d|x?(?![a-zΩ\dÀ-ž])))/iy;
 const BOUNDARY_PATTERN = /x(?!\p{L})|(?![\p{L}\d])/iuy;
+
+const DIAMETER_UNITS = [...findUnits('mm'), ...findUnits('in')];
 
 export function matchAt(pattern, text, index) {
   pattern.lastIndex = index;
@@ -103,6 +108,7 @@ function readUnit(text, index) {
 function createMeasure(number, text, start, numberEnd) {
   const { notation, value, numberText } = number;
   const acceptsUnit = notation === 'decimal' || notation === 'fraction';
+  const isDiameter = text[start - 1] === '⌀';
   const unit = acceptsUnit ? readUnit(text, numberEnd) : null;
   return {
     type: 'measure',
@@ -112,7 +118,7 @@ function createMeasure(number, text, start, numberEnd) {
     notation,
     value,
     numberText,
-    units: unit?.units ?? number.units ?? [],
+    units: unit?.units ?? number.units ?? (isDiameter ? DIAMETER_UNITS : []),
     unitText: unit?.text ?? '',
     hasDetachedUnit: unit?.isDetached ?? false,
   };

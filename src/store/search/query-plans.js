@@ -1,4 +1,10 @@
 import {
+  capitalizeMegohms,
+  completeTrailingUnit,
+  removePackageSuffix,
+  removeStopWords,
+} from './query-rewrites.js';
+import {
   matchDimension,
   matchIncompleteText,
   matchToken,
@@ -6,9 +12,6 @@ import {
 } from './term-matches.js';
 import { isMeasurePair, joinTokens } from './terms.js';
 import { tokenizeText } from './tokenizer.js';
-import { completeUnitSpelling } from './units.js';
-
-const TRAILING_UNIT_PATTERN = /[\d¼-¾] ?([a-z]+(?: [a-z]+)?)$/i;
 
 /** One clause for each token. A match of two adjacent tokens satisfies the clauses of both. */
 function createTokenClauses(vocabulary, tokens) {
@@ -23,14 +26,14 @@ function createTokenClauses(vocabulary, tokens) {
 }
 
 /** The pairs of measures whose order matters: M3 × 10, 1/4-20. */
-function listDimensionPairs(tokens, query) {
+function listDimensionPairs(tokens) {
   return tokens
     .slice(1)
     .map((right, index) => [tokens[index], right])
     .filter(
       ([left, right]) =>
         isMeasurePair(left, right) &&
-        (right.followsTimesSign || query.slice(left.end, right.start) === '-'),
+        (right.followsTimesSign || right.followsHyphen),
     );
 }
 
@@ -39,7 +42,7 @@ function planCompleteQuery(vocabulary, query) {
   const tokens = tokenizeText(query);
   return [
     ...createTokenClauses(vocabulary, tokens),
-    ...listDimensionPairs(tokens, query).map(([left, right]) =>
+    ...listDimensionPairs(tokens).map(([left, right]) =>
       matchDimension(vocabulary, left, right),
     ),
   ];
@@ -66,27 +69,20 @@ function planIncompleteToken(vocabulary, query) {
   }
   return [
     ...clauses,
-    ...listDimensionPairs(tokens, query).map(([left, right]) =>
+    ...listDimensionPairs(tokens).map(([left, right]) =>
       matchIncompleteText(vocabulary, joinTokens(left, right)),
     ),
   ];
 }
 
-/** Completes a trailing unit, so "1k oh" finds what "1k ohm" finds. */
-function planIncompleteUnit(vocabulary, query) {
-  const unitPrefix = TRAILING_UNIT_PATTERN.exec(query)?.[1].replace(' ', '');
-  const spelling = unitPrefix && completeUnitSpelling(unitPrefix.toLowerCase());
-  return spelling
-    ? planCompleteQuery(vocabulary, query + spelling.slice(unitPrefix.length))
-    : [];
-}
-
-/** Reads "1m" and "1m ohm" as 1 MΩ, since queries are usually typed in lower case. */
-function planMegohms(vocabulary, query) {
-  const megohmQuery = query.replace(/(\d ?)m(?=(?:ohms?)?(?: |$))/, '$1M');
-  return megohmQuery === query
-    ? []
-    : planCompleteQuery(vocabulary, megohmQuery);
+/** Returns a planner for the query as `rewriteQuery` changes it, if it does. */
+function createRewritePlanner(rewriteQuery) {
+  return (vocabulary, query) => {
+    const rewrittenQuery = rewriteQuery(query);
+    return rewrittenQuery === query
+      ? []
+      : planCompleteQuery(vocabulary, rewrittenQuery);
+  };
 }
 
 /**
@@ -95,7 +91,9 @@ function planMegohms(vocabulary, query) {
  */
 export const QUERY_PLANNERS = [
   planCompleteQuery,
-  planMegohms,
+  createRewritePlanner(capitalizeMegohms),
   planIncompleteToken,
-  planIncompleteUnit,
+  createRewritePlanner(completeTrailingUnit),
+  createRewritePlanner(removeStopWords),
+  createRewritePlanner(removePackageSuffix),
 ];

@@ -90,17 +90,26 @@ export function createSearchIndex(documents) {
   return index;
 }
 
-/** Returns the matching `ids`, best first, and the `matches` that select the text to highlight. */
-export function runQuery(index, untrimmedQuery) {
+/**
+ * Returns the matching `ids`, best first, and the `matches` that select the text
+ * to highlight. It uses the strictest reading of the query that finds an id
+ * accepted by `isVisible`, or else the strictest that finds any.
+ */
+export function runQuery(index, untrimmedQuery, isVisible = () => true) {
   const query = untrimmedQuery.trim().replace(/\s+/g, ' ');
+  let hiddenResult = null;
   for (const planQuery of QUERY_PLANNERS) {
     const clauses = planQuery(index.vocabulary, query);
-    const entries = rankEntries(index, clauses, query);
-    if (entries.length > 0) {
-      return { ids: entries.map(entry => entry.id), matches: clauses.flat() };
+    const ids = rankEntries(index, clauses, query).map(entry => entry.id);
+    if (ids.length > 0) {
+      const result = { ids, matches: clauses.flat() };
+      if (ids.some(isVisible)) {
+        return result;
+      }
+      hiddenResult ??= result;
     }
   }
-  return { ids: [], matches: [] };
+  return hiddenResult ?? { ids: [], matches: [] };
 }
 
 /** Returns `[{ id }]`, best first. */

@@ -14,8 +14,8 @@ import {
  */
 export const TERM_TYPES = ['word', 'code', 'value', 'spelling'];
 
-const CODE_WORDS_PATTERN = /^[^\d.]+|[^\d.]{3,}/g;
-const COUNTED_WORD_PATTERN = /^([\d.]+)\D{3,}$|^\D{3,}([\d.]+)$/;
+const CODE_WORDS_PATTERN = /^[^\d.]+|[^\d.]{3,}|[^\d.]{2}$/g;
+const COUNTED_WORD_PATTERN = /^([\d.]+)\D{2,}$|^\D{3,}([\d.]+)$/;
 
 export function isMeasurePair(left, right) {
   return left.type === 'measure' && right.type === 'measure';
@@ -68,6 +68,16 @@ function visitPairTerms(left, right, visit) {
   }
 }
 
+/** Part numbers are often typed without their hyphens: "60022rs" for 6002-2RS. */
+function visitHyphenatedTerm(tokens, lastIndex, visit) {
+  let firstIndex = lastIndex;
+  while (tokens[firstIndex].followsHyphen) {
+    firstIndex -= 1;
+  }
+  const texts = tokens.slice(firstIndex, lastIndex + 1).map(({ text }) => text);
+  visit('spelling', texts.join(''), tokens[firstIndex], tokens[lastIndex]);
+}
+
 /** Calls `visit(type, text, firstToken, lastToken)` for each term of `tokens`. A term may repeat. */
 export function visitTerms(tokens, visit) {
   let thread = null;
@@ -88,6 +98,9 @@ export function visitTerms(tokens, visit) {
     }
     if (index > 0) {
       visitPairTerms(tokens[index - 1], token, visit);
+    }
+    if (token.followsHyphen && !tokens[index + 1]?.followsHyphen) {
+      visitHyphenatedTerm(tokens, index, visit);
     }
   });
 }

@@ -10,7 +10,8 @@ const SYMBOL_REPLACEMENTS = [
   [/[×✕]/g, '*'],
   [/[‐-―−]/g, '-'],
   [/⁄/g, '/'],
-  [/[\u00a0\u2009\u202f]/g, ' '],
+  [/[^\S\n]/g, ' '],
+  [/[øØ](?= ?\d)/g, '⌀'],
 ];
 
 const NON_ASCII_PATTERN = /[^ -~]/;
@@ -38,13 +39,13 @@ function foldText(text) {
 function readToken(text, runMatch, followsTimesSign) {
   const start = runMatch.index;
   const end = start + runMatch[0].length;
-  const asciiWord = runMatch[1];
-  if (asciiWord) {
-    return { type: 'word', text: asciiWord.toLowerCase(), start, end };
+  const asciiWord = runMatch[1]?.toLowerCase();
+  // A lone "m" may begin a thread size: M 6 × 50.
+  if (asciiWord && asciiWord !== 'm') {
+    return { type: 'word', text: asciiWord, start, end };
   }
   const measure = readMeasure(text, start);
   if (measure && (followsTimesSign || isStandaloneMeasure(text, measure))) {
-    measure.followsTimesSign = followsTimesSign;
     return measure;
   }
   const foldedText = foldText(runMatch[0]);
@@ -63,6 +64,10 @@ export function tokenizeText(originalText) {
   let runMatch = matchAt(RUN_PATTERN, text, 0);
   while (runMatch) {
     const token = readToken(text, runMatch, timesSign !== null);
+    token.followsTimesSign = timesSign !== null && token.type === 'measure';
+    token.followsHyphen =
+      text[token.start - 1] === '-' && tokens.at(-1)?.end === token.start - 1;
+    // The sign before a part number (#1234) is not a token.
     if (token.text !== '#' && token.text !== '.') {
       tokens.push(token);
     }
