@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -19,9 +20,11 @@ const PERMISSIONS_BY_STATUS = {
 
 // Notifee parses title and body as HTML on Android only.
 const encodeText = text =>
-  Platform.OS === 'android' ? escapeHtml(text) : text;
+  Platform.OS === 'android' ? escapeHtml(text).replaceAll('\n', '<br>') : text;
 const decodeText = text =>
-  Platform.OS === 'android' ? unescapeHtml(text) : text;
+  Platform.OS === 'android'
+    ? unescapeHtml(text.replaceAll('<br>', '\n'))
+    : text;
 
 async function prepareNotification({ id, title, body, data = {} }) {
   await notifee.createChannel(CHANNEL);
@@ -34,6 +37,7 @@ async function prepareNotification({ id, title, body, data = {} }) {
       channelId: CHANNEL.id,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
     },
   };
 }

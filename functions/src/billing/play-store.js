@@ -50,7 +50,12 @@ export function createPlayStore({
   auth = new googleAuth.GoogleAuth({ scopes: API_SCOPE }),
 }) {
   const { purchases } = androidpublisher({ version: 'v3', auth });
-  const requestOptions = { rootUrl, timeout: REQUEST_TIMEOUT_MS, retry: false };
+  const requestOptions = {
+    rootUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    retry: false,
+    fetchImplementation: fetch,
+  };
 
   async function fetchPurchase(token) {
     try {

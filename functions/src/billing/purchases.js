@@ -14,10 +14,10 @@ const VERIFICATION_RATE_LIMIT = {
   userMessage: 'Purchases were checked too often. Try again in an hour.',
 };
 
-const storeIdSchema = z.string().max(40);
+const storeIdSchema = z.string().max(40).endsWith('-store');
 
 export function getStore({ billingStores }, storeId) {
-  if (!Object.hasOwn(billingStores, storeId)) {
+  if (!billingStores[storeId]) {
     throw createUserError(
       'failed-precondition',
       `storeId ${storeId} is not configured`,
