@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import { consumeRateLimit } from '../common/rate-limit.js';
 import { createUserError } from '../common/user-error.js';

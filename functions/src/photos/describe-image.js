@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import truncate from 'lodash/truncate.js';
 
 import { createUserError } from '../common/user-error.js';

@@ -20,7 +20,7 @@ import { readMediaEntry, readRecord } from './media-index.js';
 
 export const DESCRIBE_CONCURRENCY = 4;
 
-export const DESCRIPTOR_RATE_LIMIT = {
+const DESCRIPTOR_RATE_LIMIT = {
   name: 'photoDescriptors',
   limit: 2000,
   windowMs: millisecondsInDay,

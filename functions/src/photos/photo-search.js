@@ -7,7 +7,7 @@ import { describeImage, formatDescriptor } from './describe-image.js';
 import { openSearchQuota } from './search-quota.js';
 
 // Applies to Free too, whose failed searches are not counted by the quota.
-export const SEARCH_RATE_LIMIT = {
+const SEARCH_RATE_LIMIT = {
   name: 'photoSearches',
   limit: 500,
   windowMs: millisecondsInDay,

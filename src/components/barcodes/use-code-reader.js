@@ -39,7 +39,7 @@ export function useCodeReader({ symbologies, onScan }) {
         showResult(
           code
             ? onScan(code)
-            : `No ${codeName} found in that photo. Try a sharper, closer one.`,
+            : `No ${codeName} found. Try a sharper, closer photo.`,
         ),
       () => showResult('That photo couldn’t be opened. Try another one.'),
     );

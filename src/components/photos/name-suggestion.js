@@ -12,7 +12,9 @@ export function NameSuggestion({ photoUrl, onAccept }) {
     queryKey: ['nameSuggestion', photoUrl],
     queryFn: () => suggestItemName(session, photoUrl).catch(() => null),
     enabled: consent === 'granted',
+    // Clearing the name again must not send the same photo again.
     staleTime: Infinity,
+    gcTime: Infinity,
   });
 
   if (!name) {

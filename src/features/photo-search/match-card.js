@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge } from '../../common/badge.js';
@@ -35,6 +36,7 @@ export function MatchCard({ itemId, score }) {
           <Badge
             label={`${Math.round(score * 100)}% match`}
             tone={score >= STRONG_MATCH_SCORE ? 'success' : 'neutral'}
+            style={styles.score}
           />
         }
         onPress={() => navigation.push('ItemDetail', { itemId })}
@@ -51,3 +53,7 @@ export function MatchCard({ itemId, score }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  score: { alignSelf: 'center' },
+});

@@ -21,13 +21,18 @@ const WORD_PATTERN = /[\p{L}\p{N}]+(?:[./]\d[\p{L}\p{N}]*)*/gu;
 
 const getStem = memoize(stemmer);
 
-function addTermCounts(termCounts, text) {
+function extractTerms(text) {
   const words = deburr(text).toLowerCase().match(WORD_PATTERN) ?? [];
-  const terms = words.filter(word => !STOP_WORDS.has(word)).map(getStem);
-  for (const term of new Set(terms)) {
-    termCounts.set(term, (termCounts.get(term) ?? 0) + 1);
+  return new Set(
+    words.filter(word => !STOP_WORDS.has(word)).map(word => getStem(word)),
+  );
+}
+
+function incrementCounts(counts, terms) {
+  for (const term of terms) {
+    counts.set(term, (counts.get(term) ?? 0) + 1);
   }
-  return termCounts;
+  return counts;
 }
 
 // An item's count for a term is the number of its photos that mention it.
@@ -35,7 +40,10 @@ function countTermsByItem(photos) {
   const termCountsByItem = new Map();
   for (const { itemId, descriptor } of photos) {
     const termCounts = termCountsByItem.get(itemId) ?? new Map();
-    termCountsByItem.set(itemId, addTermCounts(termCounts, descriptor));
+    termCountsByItem.set(
+      itemId,
+      incrementCounts(termCounts, extractTerms(descriptor)),
+    );
   }
   return termCountsByItem;
 }
@@ -44,28 +52,19 @@ function countTermsByItem(photos) {
 function createIdfFunction(termCountsByItem) {
   const itemCountByTerm = new Map();
   for (const termCounts of termCountsByItem.values()) {
-    for (const term of termCounts.keys()) {
-      itemCountByTerm.set(term, (itemCountByTerm.get(term) ?? 0) + 1);
-    }
+    incrementCounts(itemCountByTerm, termCounts.keys());
   }
   return term =>
     Math.log(1 + termCountsByItem.size / (itemCountByTerm.get(term) ?? 1));
 }
 
-function createUnitVector(termCounts, getIdf) {
-  const weights = [...termCounts].map(([term, count]) => [
-    term,
-    count * getIdf(term),
-  ]);
-  const length = Math.hypot(...weights.map(([, weight]) => weight));
-  return new Map(weights.map(([term, weight]) => [term, weight / length]));
-}
-
-function getDotProduct(first, second) {
+function getDotProduct(firstCounts, secondCounts, getIdf) {
   let product = 0;
-  for (const [term, weight] of first) {
-    product += weight * (second.get(term) ?? 0);
-  }
+  firstCounts.forEach((count, term) => {
+    if (secondCounts.has(term)) {
+      product += count * secondCounts.get(term) * getIdf(term) ** 2;
+    }
+  });
   return product;
 }
 
@@ -73,16 +72,18 @@ function getDotProduct(first, second) {
 export function rankPhotoMatches(description, photos) {
   const termCountsByItem = countTermsByItem(photos);
   const getIdf = createIdfFunction(termCountsByItem);
-  const query = createUnitVector(addTermCounts(new Map(), description), getIdf);
+  const getNorm = counts => Math.sqrt(getDotProduct(counts, counts, getIdf));
+  const queryCounts = incrementCounts(new Map(), extractTerms(description));
+  const queryNorm = getNorm(queryCounts);
+
+  function getCosine(termCounts) {
+    const product = getDotProduct(queryCounts, termCounts, getIdf);
+    // Rounding can put the cosine of equal vectors just above 1.
+    return product && Math.min(1, product / queryNorm / getNorm(termCounts));
+  }
 
   return [...termCountsByItem]
-    .map(([itemId, termCounts]) => ({
-      itemId,
-      score: Math.min(
-        1,
-        getDotProduct(query, createUnitVector(termCounts, getIdf)),
-      ),
-    }))
+    .map(([itemId, termCounts]) => ({ itemId, score: getCosine(termCounts) }))
     .filter(match => match.score > MIN_SCORE)
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_MATCH_COUNT);

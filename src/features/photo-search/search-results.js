@@ -1,5 +1,4 @@
 import { Image, StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import { formatCount } from '#domain/text';
 import { Card } from '../../common/card.js';
@@ -10,16 +9,7 @@ import { EmptyState, ErrorState, LoadingState } from '../../common/states.js';
 import { RADIUS } from '../../common/theme.js';
 import { getErrorMessage } from '../../store/error-messages.js';
 import { MatchCard } from './match-card.js';
-
-export function useTextSearchAction() {
-  const navigation = useNavigation();
-  return {
-    label: 'Search by text',
-    icon: 'magnify',
-    variant: 'secondary',
-    onPress: () => navigation.popTo('Search'),
-  };
-}
+import { useTextSearchAction } from './use-text-search-action.js';
 
 function Matches({ search }) {
   const textSearchAction = useTextSearchAction();

@@ -2,15 +2,9 @@ import { useImageSource } from '../../components/photos/use-image-source.js';
 import { usePhotoSearchStatus } from '../../components/photos/use-photo-search-status.js';
 import { useSession } from '../../store/hooks.js';
 import { describeSearchPhoto } from '../../store/photos/photo-search-client.js';
-import { selectItemPhotos } from '../../store/photos/photo-selectors.js';
+import { selectDescribedPhotos } from '../../store/photos/photo-selectors.js';
 import { useServerMutation } from '../../store/server-hooks.js';
 import { rankPhotoMatches } from './photo-matches.js';
-
-export function selectDescribedPhotos(inventory) {
-  return selectItemPhotos(inventory).filter(
-    photo => photo.descriptorStatus === 'ready',
-  );
-}
 
 // Resolves to null when another device has used the last search of the quota.
 async function searchByImage(session, uri) {

@@ -15,6 +15,12 @@ export function selectItemPhotos(inventory) {
   );
 }
 
+export function selectDescribedPhotos(inventory) {
+  return selectItemPhotos(inventory).filter(
+    photo => photo.descriptorStatus === 'ready',
+  );
+}
+
 /** The photos that `userId` added and whose descriptorStatus is in `statuses`. */
 export function selectOwnPhotos(inventory, userId, statuses) {
   return statuses
