@@ -1,6 +1,5 @@
 import partition from 'lodash/partition.js';
 import { HOUSEHOLD_DISCLOSURE } from '#domain/sharing';
-import { Badge } from '../../common/badge.js';
 import { Card } from '../../common/card.js';
 import { Row } from '../../common/row.js';
 import { SectionCaption } from '../../common/section-caption.js';
@@ -35,7 +34,7 @@ export function HouseholdMembers({ members }) {
                 : member.displayName
             }
             subtitle={member.email}
-            accessory={member.role === 'owner' && <Badge label="Owner" />}
+            isOwner={member.role === 'owner'}
             removal={
               isOwner && member !== ownMember && createRemoveAction(member)
             }

@@ -118,9 +118,7 @@ function GuestList({ shares }) {
             isPending={status === 'pending'}
             title={email}
             subtitle={
-              status === 'pending'
-                ? 'Waiting for them to sign up and verify'
-                : 'Can view'
+              status === 'pending' ? 'Waiting for them to join' : 'Can view'
             }
             removal={{
               label: `Stop sharing with ${email}`,

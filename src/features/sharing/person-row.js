@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Badge } from '../../common/badge.js';
 import { IconButton } from '../../common/icon-button.js';
 import { IconTile } from '../../common/icon-tile.js';
 import { Row } from '../../common/row.js';
@@ -6,7 +7,7 @@ import { SIZES, useTheme } from '../../common/theme.js';
 import { useSharingAction } from '../../components/sharing/sharing-hooks.js';
 
 /** `removal` is a `runAction` argument plus the `label` of the button that runs it. */
-export function PersonRow({ isPending, removal, ...rowProps }) {
+export function PersonRow({ isOwner, isPending, removal, ...rowProps }) {
   const { colors } = useTheme();
   return (
     <Row
@@ -17,6 +18,7 @@ export function PersonRow({ isPending, removal, ...rowProps }) {
           size={SIZES.touchTarget}
         />
       }
+      accessory={isOwner && <Badge label="Owner" style={styles.badge} />}
       trailing={removal && <RemoveButton {...removal} />}
       {...rowProps}
     />
@@ -46,5 +48,6 @@ function RemoveButton({ label, ...action }) {
 }
 
 const styles = StyleSheet.create({
+  badge: { alignSelf: 'center' },
   spinner: { width: SIZES.touchTarget, height: SIZES.touchTarget },
 });

@@ -1,0 +1,214 @@
+import { act, screen } from '@testing-library/react-native';
+import { createInventory, ORGANIZER_ID } from '../../../../test/factories.js';
+import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
+import { createNetworkError } from '../../../../test/fake-backend.js';
+import { createMemoryServer } from '../../../../test/memory-server.js';
+import { renderApp } from '../../../../test/render-app.js';
+import { seedAccount } from '../../../../test/server-accounts.js';
+
+const HOUSEHOLD_ROUTE = { name: 'Household' };
+const SHARES_ROUTE = {
+  name: 'OrganizerShares',
+  params: { organizerId: ORGANIZER_ID },
+};
+
+/** A household of the test account and Olivia. */
+function createHousehold({ ownerId }) {
+  const members = [
+    { userId: TEST_ACCOUNT.id, displayName: 'Max', email: TEST_ACCOUNT.email },
+    { userId: 'olivia', displayName: 'Olivia', email: 'olivia@drawerdex.test' },
+  ].map(member => ({
+    ...member,
+    id: `membership-${member.userId}`,
+    status: 'active',
+    role: member.userId === ownerId ? 'owner' : 'member',
+  }));
+  return { household: { ownerId, members } };
+}
+
+let actions;
+
+beforeEach(() => {
+  actions = {
+    claimInvitations: jest.fn(() => null),
+    getHousehold: jest.fn(() => ({ household: null })),
+    inviteMember: jest.fn(() => ({ isMailSent: true })),
+    acceptInvitation: jest.fn(),
+    removeMembership: jest.fn(),
+    listShares: jest.fn(() => ({ shares: [] })),
+    revokeShare: jest.fn(),
+  };
+});
+
+async function renderSharing(options) {
+  const app = await renderApp({
+    ...options,
+    functions: { sharing: ({ action, ...input }) => actions[action](input) },
+  });
+  const pressButton = async name =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { ...app, pressButton };
+}
+
+async function sendInvitation(email) {
+  const { user, pressButton } = await renderSharing({
+    initialRoute: HOUSEHOLD_ROUTE,
+  });
+  await pressButton('Invite by email');
+  await user.paste(screen.getByLabelText('Email'), email);
+  await pressButton('Send invitation');
+}
+
+describe('Household', () => {
+  test('shows an invalid address beside the field and sends nothing', async () => {
+    await sendInvitation('olivia');
+
+    expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+    expect(actions.inviteMember).not.toHaveBeenCalled();
+  });
+
+  test('keeps the typed address when the request fails', async () => {
+    actions.inviteMember.mockRejectedValue(createNetworkError());
+
+    await sendInvitation('olivia@drawerdex.test');
+
+    expect(await screen.findByText(/Connection needed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'olivia@drawerdex.test',
+    );
+  });
+
+  test('says so when the invitation’s mail was not sent', async () => {
+    actions.inviteMember.mockReturnValue({ isMailSent: false });
+
+    await sendInvitation('olivia@drawerdex.test');
+
+    expect(
+      await screen.findByText(/the email couldn’t be sent/),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers a member neither inviting nor removing', async () => {
+    actions.getHousehold.mockReturnValue(
+      createHousehold({ ownerId: 'olivia' }),
+    );
+
+    await renderSharing({ initialRoute: HOUSEHOLD_ROUTE });
+
+    expect(await screen.findByText('Max (you)')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Invite|Remove/ })).toBeNull();
+  });
+
+  test.each([
+    ['Leave household', 'Leave', 'olivia'],
+    ['End household', 'End', TEST_ACCOUNT.id],
+  ])(
+    '"%s" removes the own membership after confirmation',
+    async (label, confirmLabel, ownerId) => {
+      actions.getHousehold.mockReturnValue(createHousehold({ ownerId }));
+      const { pressButton } = await renderSharing({
+        initialRoute: HOUSEHOLD_ROUTE,
+      });
+
+      await pressButton(label);
+      actions.getHousehold.mockReturnValue({ household: null });
+      await pressButton(confirmLabel);
+
+      expect(await screen.findByText('Start a household')).toBeOnTheScreen();
+      expect(actions.removeMembership).toHaveBeenCalledWith({
+        membershipId: `membership-${TEST_ACCOUNT.id}`,
+      });
+    },
+  );
+
+  test('loads again after a failure', async () => {
+    actions.getHousehold.mockRejectedValueOnce(createNetworkError());
+    const { pressButton } = await renderSharing({
+      initialRoute: HOUSEHOLD_ROUTE,
+    });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Start a household')).toBeOnTheScreen();
+  });
+
+  test('asks for a connection while offline', async () => {
+    const { services } = await renderSharing({ initialRoute: HOUSEHOLD_ROUTE });
+
+    await act(() => services.simulate.setOnline(false));
+
+    expect(
+      await screen.findByText(/Connect to the internet/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('an invitation on Home', () => {
+  const access = {
+    invitations: [
+      {
+        membershipId: 'membership-1',
+        inviter: { displayName: 'Olivia', email: 'olivia@drawerdex.test' },
+      },
+    ],
+  };
+
+  test('can be declined', async () => {
+    const { pressButton } = await renderSharing({ access });
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText('Invitation declined')).toBeOnTheScreen();
+    expect(actions.removeMembership).toHaveBeenCalledWith({
+      membershipId: 'membership-1',
+    });
+  });
+
+  test('shows why accepting failed', async () => {
+    actions.acceptInvitation.mockRejectedValue({
+      details: { userMessage: 'This invitation is no longer open.' },
+    });
+    const { pressButton } = await renderSharing({ access });
+
+    await pressButton('Accept');
+
+    expect(
+      await screen.findByText('This invitation is no longer open.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a guest', () => {
+  async function renderAsGuest(initialRoute) {
+    const server = createMemoryServer();
+    await seedAccount(server, 'olivia', { inventory: createInventory() });
+    const shares = [
+      { shareId: 'share-1', ownerId: 'olivia', organizerId: ORGANIZER_ID },
+    ];
+    return renderSharing({ server, access: { shares }, initialRoute });
+  }
+
+  test('cannot share the organizer', async () => {
+    await renderAsGuest(SHARES_ROUTE);
+
+    expect(
+      await screen.findByText('Only its owner can share it'),
+    ).toBeOnTheScreen();
+  });
+
+  test('can leave the organizer', async () => {
+    const { pressButton } = await renderAsGuest({
+      ...SHARES_ROUTE,
+      name: 'Organizer',
+    });
+
+    await pressButton('More');
+    await pressButton('Leave organizer');
+    await pressButton('Leave');
+
+    expect(
+      await screen.findByText('You left “Bench cabinet”'),
+    ).toBeOnTheScreen();
+    expect(actions.revokeShare).toHaveBeenCalledWith({ shareId: 'share-1' });
+  });
+});
