@@ -25,7 +25,7 @@ export function ActionSheet({ groups, onClose, ...sheetProps }) {
               title={action.label}
               subtitle={action.subtitle}
               icon={action.icon}
-              tone={action.isDestructive ? 'danger' : 'default'}
+              tone={action.isDestructive ? 'danger' : 'action'}
               aria-selected={action.isSelected}
               accessory={action.isSelected && <Icon name="check" />}
               onPress={() => runAction(action)}

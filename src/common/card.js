@@ -49,9 +49,9 @@ const useStyles = createThemedStyles(({ colors }) => {
   return {
     card: { ...surface, borderRadius: RADIUS.card },
     padded: { gap: SPACING.sm, padding: SPACING.md },
-    cell: { ...surface, borderTopWidth: 0 },
+    // FlashList ignores a 1-point height difference, so every cell has both borders and they overlap.
+    cell: { ...surface, marginTop: -1 },
     firstCell: {
-      borderTopWidth: 1,
       borderTopLeftRadius: RADIUS.card,
       borderTopRightRadius: RADIUS.card,
     },

@@ -1,14 +1,19 @@
 import { ScrollView, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardSafeView } from './keyboard-safe-view.js';
-import { FADE_IN, FADE_OUT, Scrim } from './scrim.js';
+import { FADE_OUT, Scrim } from './scrim.js';
 import { Text } from './text.js';
 import { createThemedStyles, RADIUS, SPACING } from './theme.js';
+import { useEntryTransition } from './use-entry-transition.js';
 
 export function Dialog({ title, message, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scale = useEntryTransition(0.92, 1);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
   const dismissDialog = () => onClose();
   return (
     <>
@@ -19,10 +24,10 @@ export function Dialog({ title, message, footer, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismissDialog}
-          entering={FADE_IN}
           exiting={FADE_OUT}
           style={[
             styles.dialog,
+            scaleStyle,
             { marginTop: insets.top, marginBottom: insets.bottom + SPACING.sm },
           ]}
         >
@@ -31,7 +36,7 @@ export function Dialog({ title, message, footer, onClose, children }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant="header">
+            <Text role="heading" variant="header" numberOfLines={3}>
               {title}
             </Text>
             {Boolean(message) && <Text color="textMuted">{message}</Text>}

@@ -2,6 +2,7 @@ import { createContext, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import uniqueId from 'lodash/uniqueId.js';
 import { createStore, useStore } from 'zustand';
+import { hideNotice } from './notices.js';
 
 export const OverlayContext = createContext(null);
 
@@ -42,7 +43,9 @@ function createOverlayController() {
 
   /** Resolves with the value that `Component` passes to its `onClose` prop. */
   function showOverlay(Component, props) {
+    // Both would cover the overlay.
     Keyboard.dismiss();
+    hideNotice();
     return new Promise(resolve => {
       const id = uniqueId();
       function close(result) {

@@ -6,12 +6,13 @@ import { Touchable } from './touchable.js';
 
 const ROW_TONES = {
   default: { iconColor: 'primary', titleColor: 'text', variant: 'title' },
+  action: { iconColor: 'primary', titleColor: 'text', variant: 'action' },
   primary: {
     iconColor: 'primary',
     titleColor: 'primary',
     variant: 'bodyStrong',
   },
-  danger: { iconColor: 'danger', titleColor: 'danger', variant: 'title' },
+  danger: { iconColor: 'danger', titleColor: 'danger', variant: 'action' },
 };
 
 const OPTION_ICONS = {

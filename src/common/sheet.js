@@ -1,10 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
-  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,10 +17,13 @@ import {
   SIZES,
   SPACING,
 } from './theme.js';
+import { useEntryTransition } from './use-entry-transition.js';
 
-const SLIDE_IN = SlideInDown.duration(ANIMATION_DURATION_MS);
 const SLIDE_OUT = SlideOutDown.duration(ANIMATION_DURATION_MS);
 const DISMISS_DISTANCE = 80;
+
+// Leaves the screen's header visible, and enough of the scrim to press.
+const TOP_MARGIN = SIZES.touchTarget + SPACING.sm;
 
 /** With `isScrollable` false the sheet takes its full height, for a virtualized list. */
 export function Sheet({
@@ -38,20 +39,16 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dismissSheet = () => onClose();
-  const { gesture, dragStyle } = useDismissGesture(dismissSheet);
+  const { gesture, offsetStyle } = useSheetMotion(dismissSheet);
   const heightStyle = isScrollable ? styles.contentHeight : styles.fullHeight;
 
   return (
     <>
       <Scrim onDismiss={dismissSheet} />
       <KeyboardSafeView
-        style={[styles.window, { paddingTop: insets.top + SPACING.xxl }]}
+        style={[styles.window, { paddingTop: insets.top + TOP_MARGIN }]}
       >
-        <Animated.View
-          entering={SLIDE_IN}
-          exiting={SLIDE_OUT}
-          style={[styles.column, heightStyle]}
-        >
+        <Animated.View exiting={SLIDE_OUT} style={[styles.column, heightStyle]}>
           <Animated.View
             role="dialog"
             aria-modal
@@ -61,7 +58,7 @@ export function Sheet({
               styles.sheet,
               heightStyle,
               { paddingBottom: insets.bottom },
-              dragStyle,
+              offsetStyle,
             ]}
           >
             <GestureDetector gesture={gesture}>
@@ -87,7 +84,9 @@ export function Sheet({
             ) : (
               <View style={styles.fullHeight}>{children}</View>
             )}
-            {footer && <View style={styles.content}>{footer}</View>}
+            {footer && (
+              <View style={[styles.content, styles.footer]}>{footer}</View>
+            )}
           </Animated.View>
         </Animated.View>
       </KeyboardSafeView>
@@ -114,8 +113,8 @@ function SheetHeading({ title, subtitle, leading }) {
   );
 }
 
-function useDismissGesture(onDismiss) {
-  const offset = useSharedValue(0);
+function useSheetMotion(onDismiss) {
+  const offset = useEntryTransition(useWindowDimensions().height, 0);
   const gesture = usePanGesture({
     onUpdate: event => {
       'worklet';
@@ -130,10 +129,10 @@ function useDismissGesture(onDismiss) {
       }
     },
   });
-  const dragStyle = useAnimatedStyle(() => ({
+  const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
-  return { gesture, dragStyle };
+  return { gesture, offsetStyle };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -174,6 +173,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
+  footer: { paddingTop: SPACING.sm },
 }));

@@ -35,6 +35,8 @@ export function TextField({
         <TextInput
           ref={inputRef}
           aria-label={label}
+          // On iOS, this makes the enclosing scroll view follow a multiline caret.
+          scrollEnabled={!inputProps.multiline}
           style={inputProps.multiline ? styles.multilineInput : styles.input}
           onFocus={event => {
             setIsFocused(true);

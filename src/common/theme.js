@@ -35,6 +35,7 @@ export const TYPOGRAPHY = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   title: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+  action: { fontFamily: FONTS.medium, fontSize: 17, lineHeight: 22 },
   input: { fontFamily: FONTS.regular, fontSize: 17 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Screen } from './screen.js';
 import { EmptyState } from './states.js';
 
@@ -9,14 +9,18 @@ export function UnavailableScreen({
   message = 'It was deleted, or it is no longer shared with you.',
 }) {
   const navigation = useNavigation();
+  // A screen that closes after the user's own delete must not flash the message.
+  const isFocused = useIsFocused();
   return (
     <Screen title={title}>
-      <EmptyState
-        icon="archive-off-outline"
-        title={heading}
-        message={message}
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-      />
+      {isFocused && (
+        <EmptyState
+          icon="archive-off-outline"
+          title={heading}
+          message={message}
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import omit from 'lodash/omit.js';
 import { formatCount } from '#domain/text';
 import { Button, ButtonRow } from '../../common/button.js';
-import { CardCell } from '../../common/card.js';
+import { Card } from '../../common/card.js';
 import { formatNumber } from '../../common/formatting.js';
 import { Icon } from '../../common/icon.js';
-import { List } from '../../common/list.js';
+import { CardList } from '../../common/list.js';
 import { Row } from '../../common/row.js';
 import { Sheet } from '../../common/sheet.js';
 import { Stepper } from '../../common/stepper.js';
@@ -24,10 +24,8 @@ export function MoveSheet({ sourceName, entries, onClose }) {
   const selectedCount = Object.keys(selection).length;
   const isFullSelection = selectedCount === entries.length;
 
-  const renderEntry = ({ item: entry, index }) => (
-    <CardCell isFirst={index === 0} isLast={index === entries.length - 1}>
-      <MoveRow entry={entry} selection={selection} onChange={setSelection} />
-    </CardCell>
+  const renderEntry = entry => (
+    <MoveRow entry={entry} selection={selection} onChange={setSelection} />
   );
 
   return (
@@ -56,12 +54,12 @@ export function MoveSheet({ sourceName, entries, onClose }) {
       }
     >
       {isSingleEntry ? (
-        renderEntry({ item: entries[0], index: 0 })
+        <Card>{renderEntry(entries[0])}</Card>
       ) : (
-        <List
+        <CardList
           data={entries}
           keyExtractor={entry => entry.itemId}
-          renderItem={renderEntry}
+          renderRow={renderEntry}
         />
       )}
     </Sheet>

@@ -1,13 +1,18 @@
+import map from 'lodash/map.js';
 import { formatCount } from '#domain/text';
 import { formatNumber } from '../../common/formatting.js';
 import { useOverlays } from '../../common/use-overlays.js';
 import { copyItem } from '../../store/actions/items.js';
 import { moveStock } from '../../store/actions/stock.js';
 import { useSession } from '../../store/hooks.js';
-import { selectDrawer, selectItem } from '../../store/selectors.js';
+import { saveItemPhotos } from '../../store/photos/photo-actions.js';
+import {
+  findPlacement,
+  selectDrawer,
+  selectItem,
+} from '../../store/selectors.js';
 import { getDrawerName } from '../drawer-names.js';
 import { useDrawerPicker } from '../drawer-picker.js';
-import { findPlacement } from './placement-lookup.js';
 import { showResultNotice } from './result-notice.js';
 import { MoveSheet } from './move-sheet.js';
 
@@ -37,7 +42,7 @@ export function useMoveItems() {
     const fromDrawerId = drawer?.id ?? null;
     const items = itemIds
       .map(itemId => selectItem(session.inventory, itemId))
-      .filter(item => findPlacement(item, fromDrawerId));
+      .filter(item => item && findPlacement(item, fromDrawerId));
     if (items.length === 0) {
       return;
     }
@@ -85,14 +90,21 @@ function transferEntries(session, entries, fromDrawerId, destination) {
   );
 }
 
+function copyEntry(session, { itemId, quantity, movedQuantity }, drawerId) {
+  const result = copyItem(session, {
+    itemId,
+    drawerId,
+    quantity: movedQuantity ?? quantity,
+  });
+  if (!result.refusal) {
+    const { photos } = selectItem(session.inventory, itemId);
+    saveItemPhotos(session, result.itemId, map(photos, 'url'));
+  }
+  return result;
+}
+
 function copyEntries(session, entries, drawerId) {
-  const results = entries.map(({ itemId, quantity, movedQuantity }) =>
-    copyItem(session, {
-      itemId,
-      drawerId,
-      quantity: movedQuantity ?? quantity,
-    }),
-  );
+  const results = entries.map(entry => copyEntry(session, entry, drawerId));
   return (
     results.find(result => result.refusal) ?? {
       undo: () => results.forEach(result => result.undo()),

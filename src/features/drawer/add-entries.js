@@ -9,9 +9,8 @@ import {
 } from '#domain/changes';
 import { isActive } from '#domain/records';
 import { normalizeName } from '#domain/text';
-import { findPlacement } from '../../components/item-actions/placement-lookup.js';
 import { submitChanges } from '../../store/actions/submit.js';
-import { selectItem } from '../../store/selectors.js';
+import { findPlacement, selectItem } from '../../store/selectors.js';
 import { findReplica } from '../../store/selectors/records.js';
 
 // Each submission compares the name of every item, and Unicode normalization is slow.

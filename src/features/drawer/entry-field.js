@@ -74,8 +74,12 @@ function describeEntries(entries) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center' },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
   input: { flex: 1, maxHeight: 160, paddingTop: 15, paddingBottom: 15 },
-  preview: { alignSelf: 'center', marginHorizontal: SPACING.md },
+  preview: { alignSelf: 'center', marginHorizontal: SPACING.sm },
   error: { paddingBottom: SPACING.md },
 });

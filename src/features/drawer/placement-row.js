@@ -1,11 +1,10 @@
 import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { findPlacement } from '../../components/item-actions/placement-lookup.js';
 import { useItemMenu } from '../../components/item-actions/use-item-menu.js';
 import { ItemRow } from '../../components/item-row.js';
 import { PlacementStepper } from '../../components/placement-stepper.js';
 import { useInventory } from '../../store/hooks.js';
-import { selectItem } from '../../store/selectors.js';
+import { findPlacement, selectItem } from '../../store/selectors.js';
 
 /** An item with its quantity in `drawerId` (null is Unsorted). */
 export const PlacementRow = memo(({ itemId, drawerId }) => {

@@ -1,8 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { formatCount } from '#domain/text';
 import { Button } from '../../common/button.js';
-import { CardCell } from '../../common/card.js';
-import { List } from '../../common/list.js';
+import { CardList } from '../../common/list.js';
 import { Screen } from '../../common/screen.js';
 import { EmptyState } from '../../common/states.js';
 import { useOverlays } from '../../common/use-overlays.js';
@@ -33,14 +32,10 @@ export function UnsortedScreen({ navigation }) {
       subtitle={`${formatCount(itemIds.length, 'item')} without a drawer`}
       footer={<MoveButton itemIds={itemIds} />}
     >
-      <List
+      <CardList
         data={itemIds}
         keyExtractor={itemId => itemId}
-        renderItem={({ item: itemId, index }) => (
-          <CardCell isFirst={index === 0} isLast={index === itemIds.length - 1}>
-            <PlacementRow itemId={itemId} drawerId={null} />
-          </CardCell>
-        )}
+        renderRow={itemId => <PlacementRow itemId={itemId} drawerId={null} />}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ export function useDrawerMenu(drawer, summary) {
   const navigation = useNavigation();
   const session = useSession();
   const { showActionSheet, showPrompt } = useOverlays();
-  const deleteDrawer = useDeleteDrawer();
+  const deleteDrawer = useDeleteDrawer(drawer, summary.itemIds);
   const routeParams = { organizerId: drawer.organizerId, drawerId: drawer.id };
 
   async function renameDrawer() {
@@ -51,7 +51,7 @@ export function useDrawerMenu(drawer, summary) {
             label: 'Delete drawer',
             icon: 'trash-can-outline',
             isDestructive: true,
-            onPress: () => deleteDrawer(drawer),
+            onPress: deleteDrawer,
           },
         ],
       ],

@@ -2,12 +2,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { RETENTION_DAY_COUNT, RETENTION_PERIOD_MS } from '#domain/records';
 import { formatCount } from '#domain/text';
 import { Button } from '../../common/button.js';
-import { CardCell } from '../../common/card.js';
 import { IconTile } from '../../common/icon-tile.js';
-import { List } from '../../common/list.js';
+import { CardList } from '../../common/list.js';
 import { Row } from '../../common/row.js';
 import { Screen } from '../../common/screen.js';
 import { EmptyState } from '../../common/states.js';
+import { Text } from '../../common/text.js';
 import { showResultNotice } from '../../components/item-actions/result-notice.js';
 import { useOrganizerLimit } from '../../components/use-organizer-limit.js';
 import { restoreItem } from '../../store/actions/items.js';
@@ -31,19 +31,14 @@ export function RecentlyDeletedScreen() {
           message={`Items and organizers that you delete stay here for ${RETENTION_DAY_COUNT} days.`}
         />
       ) : (
-        <List
+        <CardList
           data={records}
           keyExtractor={record => record.id}
-          renderItem={({ item: record, index }) => (
-            <CardCell
-              isFirst={index === 0}
-              isLast={index === records.length - 1}
-            >
-              <DeletedRecordRow
-                record={record}
-                isOrganizer={index < organizers.length}
-              />
-            </CardCell>
+          renderRow={(record, index) => (
+            <DeletedRecordRow
+              record={record}
+              isOrganizer={index < organizers.length}
+            />
           )}
         />
       )}
@@ -66,7 +61,11 @@ function DeletedRecordRow({ record, isOrganizer }) {
 
   return (
     <Row
-      title={record.name}
+      title={
+        <Text variant="title" numberOfLines={3}>
+          {record.name}
+        </Text>
+      }
       subtitle={`${isOrganizer ? 'Organizer' : 'Item'} · ${formatRemainingTime(record)}`}
       leading={
         <IconTile

@@ -34,7 +34,6 @@ export function CategoryPicker({ ownerId, selectedId, onClose }) {
     >
       <CategoryList
         ownerId={ownerId}
-        onCreate={onClose}
         renderRow={category => (
           <OptionRow
             title={category.name}

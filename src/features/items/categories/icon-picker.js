@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../common/icon.js';
 import { createThemedStyles, RADIUS } from '../../../common/theme.js';
 import { Touchable } from '../../../common/touchable.js';
-import { CATEGORY_ICON_LABELS } from './category-presets.js';
+import { CATEGORY_ICON_LABELS } from './category-icons.js';
 
 export function IconPicker({ value, onChange }) {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../common/button.js';
-import { Card, CardCell } from '../../../common/card.js';
-import { List } from '../../../common/list.js';
+import { Card } from '../../../common/card.js';
+import { CardList } from '../../../common/list.js';
 import { Row } from '../../../common/row.js';
 import { SectionCaption } from '../../../common/section-caption.js';
 import { Sheet } from '../../../common/sheet.js';
@@ -59,14 +59,10 @@ function HistorySheet({ item, onClose }) {
       isScrollable={false}
       onClose={onClose}
     >
-      <List
+      <CardList
         data={entries}
         keyExtractor={entry => entry.id}
-        renderItem={({ item: entry, index }) => (
-          <CardCell isFirst={index === 0} isLast={index === entries.length - 1}>
-            <HistoryRow entry={entry} />
-          </CardCell>
-        )}
+        renderRow={entry => <HistoryRow entry={entry} />}
         onEndReached={loadMore}
         ListFooterComponent={statusProps && <Row {...statusProps} />}
       />

@@ -15,14 +15,17 @@ export function ItemHeading({ item }) {
   const subtitle = [item.brand, item.category?.name]
     .filter(Boolean)
     .join(' · ');
+  const hasLongName = item.name.length > MAX_HEADING_LENGTH;
   return (
-    <View style={styles.heading}>
-      {item.photos.length === 0 && <ItemThumbnail item={item} size={96} />}
+    <View style={[styles.heading, hasLongName && styles.longHeading]}>
+      {item.photos.length === 0 && (
+        <ItemThumbnail item={item} size={hasLongName ? 52 : 96} />
+      )}
       <View style={styles.headingTexts}>
         <Text
           selectable
           role="heading"
-          variant={item.name.length > MAX_HEADING_LENGTH ? 'header' : 'heading'}
+          variant={hasLongName ? 'header' : 'heading'}
         >
           {item.name}
         </Text>
@@ -68,6 +71,7 @@ export function ItemTotal({ item: { role, totalQuantity, minQuantity } }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  longHeading: { alignItems: 'flex-start' },
   headingTexts: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   totalCard: { gap: SPACING.xs },

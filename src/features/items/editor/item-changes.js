@@ -1,7 +1,6 @@
 import differenceBy from 'lodash/differenceBy.js';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import {
   createPlacementRemoval,
@@ -9,20 +8,16 @@ import {
   createQuantityCount,
   createUpsert,
 } from '#domain/changes';
-import { itemFieldsSchema } from '#domain/schemas';
-
-export function pickItemFields(values) {
-  return pick(values, Object.keys(itemFieldsSchema.shape));
-}
+import { itemFormSchema } from './item-form-schema.js';
 
 /**
- * Returns the changes from `baseValues` to `values`, both parsed by
- * itemFormSchema. Untouched fields are omitted, so concurrent edits to them survive.
+ * Returns the changes from the form's `baseValues` to its valid `values`.
+ * Untouched fields are omitted, so concurrent edits to them survive.
  */
 export function createItemChanges(itemId, baseValues, values) {
   const fields = pickBy(
-    pickItemFields(values),
-    (value, name) => !isEqual(value, baseValues[name]),
+    itemFormSchema.parse(values),
+    (_, name) => !isEqual(values[name], baseValues[name]),
   );
   const removals = differenceBy(
     baseValues.placements,

@@ -6,6 +6,7 @@ import { showNotice } from '../../../common/notices.js';
 import { ScrollScreen } from '../../../common/screen.js';
 import { UnavailableScreen } from '../../../common/unavailable-screen.js';
 import { useDiscardGuard } from '../../../common/use-discard-guard.js';
+import { useIsImportingPhotos } from '../../../components/photos/use-photo-import.js';
 import { useInventory, useSession } from '../../../store/hooks.js';
 import { selectDrawer, selectItem } from '../../../store/selectors.js';
 import { OptionalFields } from './optional-fields.js';
@@ -49,6 +50,7 @@ function ItemEditor({ params, onReset }) {
   const { itemId } = params;
   const navigation = useNavigation();
   const session = useSession();
+  const isImportingPhotos = useIsImportingPhotos();
   const { form, baseValues, hasDraft, isRestored, removeDraft } =
     useItemForm(params);
   // A `name` parameter is text that the user typed on the previous screen.
@@ -61,7 +63,7 @@ function ItemEditor({ params, onReset }) {
       if (!saveItem(session, { itemId, baseValues, values }).refusal) {
         removeDraft();
         allowExit();
-        showNotice({ message: `Saved ${values.name}` });
+        showNotice({ message: `Saved ${values.name.trim()}` });
         onSaved(values);
       }
     }, showValidationNotice);
@@ -90,11 +92,13 @@ function ItemEditor({ params, onReset }) {
             <Button
               label="Save, add next"
               variant="secondary"
+              isDisabled={isImportingPhotos}
               onPress={createSaveHandler(openNextItem)}
             />
           )}
           <Button
             label="Save"
+            isDisabled={isImportingPhotos}
             onPress={createSaveHandler(() => navigation.goBack())}
           />
         </ButtonRow>
@@ -124,6 +128,9 @@ function ItemEditor({ params, onReset }) {
   );
 }
 
-function showValidationNotice() {
-  showNotice({ message: 'Check the fields marked in red.', tone: 'danger' });
+// The form scrolls to an invalid text field by focusing it, but a custom date cannot take focus.
+function showValidationNotice(errors) {
+  if (errors.customFields) {
+    showNotice({ message: 'Check the custom fields.' });
+  }
 }

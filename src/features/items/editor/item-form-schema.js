@@ -34,11 +34,9 @@ function checkUniqueNames(customFields, context) {
   });
 }
 
-/** Validates the typed fields of the item form, and passes the other values through. */
-export const itemFormSchema = z.looseObject({
-  name: shape.name,
-  brand: shape.brand,
-  notes: shape.notes,
+/** Converts the values of the item form to the fields of an item record. */
+export const itemFormSchema = z.object({
+  ...shape,
   minQuantity: createNumberTextSchema(shape.minQuantity),
   customFields: z
     .array(customFieldSchema)

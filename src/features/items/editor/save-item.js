@@ -1,19 +1,19 @@
 import { createItem } from '../../../store/actions/items.js';
 import { submitRecordChanges } from '../../../store/actions/submit.js';
 import { saveItemPhotos } from '../../../store/photos/photo-actions.js';
-import { createItemChanges, pickItemFields } from './item-changes.js';
+import { createItemChanges } from './item-changes.js';
 import { itemFormSchema } from './item-form-schema.js';
 
 /**
- * Saves the parsed form `values` to `itemId`, or as a new item without it.
- * `baseValues` are the unparsed values that the form started from.
+ * Saves the valid form `values` to `itemId`, or as a new item without it.
+ * `baseValues` are the values that the form started from.
  */
 export function saveItem(session, { itemId, baseValues, values }) {
   const result = itemId
     ? submitItemChanges(session, { itemId, baseValues, values })
     : createItem(session, {
         ownerId: values.ownerId,
-        fields: pickItemFields(values),
+        fields: itemFormSchema.parse(values),
         placements: values.placements,
       });
   if (!result.refusal) {
@@ -29,11 +29,7 @@ export function saveItem(session, { itemId, baseValues, values }) {
 }
 
 function submitItemChanges(session, { itemId, baseValues, values }) {
-  const changes = createItemChanges(
-    itemId,
-    itemFormSchema.parse(baseValues),
-    values,
-  );
+  const changes = createItemChanges(itemId, baseValues, values);
   if (changes.length === 0) {
     return {};
   }

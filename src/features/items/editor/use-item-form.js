@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
 import cloneDeep from 'lodash/cloneDeep.js';
@@ -27,9 +27,10 @@ export function useItemForm(params) {
   const [hasDraft, setHasDraft] = useState(Boolean(restoredDraft));
   const form = useForm({
     defaultValues: restoredDraft?.values ?? baseValues,
-    resolver: zodResolver(itemFormSchema),
+    resolver: zodResolver(itemFormSchema, undefined, { raw: true }),
   });
   const { subscribe } = form;
+  const unsubscribeRef = useRef(null);
 
   useEffect(() => {
     function storeDraft({ values }) {
@@ -39,10 +40,16 @@ export function useItemForm(params) {
       setLocalValue(session, draftKey, draft);
       setHasDraft(Boolean(draft));
     }
-    return subscribe({ formState: { values: true }, callback: storeDraft });
+    unsubscribeRef.current = subscribe({
+      formState: { values: true },
+      callback: storeDraft,
+    });
+    return unsubscribeRef.current;
   }, [subscribe, session, draftKey, baseValues]);
 
   function removeDraft() {
+    // A form event during the closing transition would store the draft again.
+    unsubscribeRef.current();
     discardDraftPhotos(session, form.getValues('photoUrls'));
     setLocalValue(session, draftKey, undefined);
   }

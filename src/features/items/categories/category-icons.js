@@ -1,18 +1,7 @@
-export const STARTER_CATEGORIES = [
-  { name: 'Fasteners', color: '#5596E0', icon: 'screw-round-top' },
-  { name: 'Electronics', color: '#EBC547', icon: 'chip' },
-  { name: 'Tools', color: '#F2994A', icon: 'hammer-wrench' },
-  { name: 'Adhesives', color: '#5BB47A', icon: 'water' },
-  { name: 'Batteries', color: '#3FB3B0', icon: 'battery' },
-  { name: 'Craft', color: '#9A7FDB', icon: 'content-cut' },
-  { name: 'First aid', color: '#E5604D', icon: 'pill' },
-  { name: 'Office', color: '#8D99A6', icon: 'paperclip' },
-];
-
 /** The icons that a category can have, with their names for screen readers. */
 export const CATEGORY_ICON_LABELS = {
   tag: 'Tag',
-  'screw-round-top': 'Screw',
+  'screw-lag': 'Screw',
   nut: 'Nut',
   nail: 'Nail',
   'hammer-wrench': 'Hammer and wrench',
@@ -26,7 +15,7 @@ export const CATEGORY_ICON_LABELS = {
   chip: 'Chip',
   resistor: 'Resistor',
   fuse: 'Fuse',
-  battery: 'Battery',
+  'battery-70': 'Battery',
   'cable-data': 'Cable',
   lightbulb: 'Light bulb',
   'printer-3d-nozzle': '3D printer nozzle',

@@ -1,3 +1,0 @@
-export function findPlacement(item, drawerId) {
-  return item?.placements.find(placement => placement.drawerId === drawerId);
-}
