@@ -1,5 +1,6 @@
-// Jest runs CommonJS, so packages with these name prefixes are transformed like the project's own files.
-const ES_MODULE_PACKAGE_PREFIXES = [
+// Jest runs CommonJS, so paths in node_modules that start with these patterns are transformed like the project's own files.
+const ES_MODULE_PATH_PATTERNS = [
+  '@firebase/firestore/dist/.*\\.rn\\.',
   '@react-native',
   '@react-navigation',
   '@shopify',
@@ -18,12 +19,14 @@ const sharedConfig = {
   roots: ['__tests__', 'dev', 'functions', 'src', 'test'],
   transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
-    `node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PACKAGE_PREFIXES.join('|')}))`,
+    `node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PATH_PATTERNS.join('|')}))`,
   ],
 };
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

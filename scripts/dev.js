@@ -1,4 +1,4 @@
-// Usage: npm run dev [-- --only=backend|preview]
+// Usage: npm run dev [-- --only=preview|backend|watcher]
 import { parseArgs } from 'node:util';
 import { INBOX_URL, PREVIEW_URL } from '../dev/config.js';
 import {
@@ -11,6 +11,7 @@ import {
   startBackend,
   startPreview,
 } from '../dev/launcher/servers.js';
+import { startSourceWatcher } from '../dev/launcher/source-watcher.js';
 import { superviseProcesses } from '../dev/launcher/supervisor.js';
 import {
   seedTestLogins,
@@ -37,6 +38,15 @@ async function preparePreview() {
   return [`App         ${PREVIEW_URL}`];
 }
 
+// The Functions emulator reloads only for a change inside dev/functions.
+function prepareWatcher() {
+  startSourceWatcher({
+    sourceDirectories: ['functions/domain', 'functions/src'],
+    entryPath: 'dev/functions/index.js',
+  });
+  return [];
+}
+
 const COMPONENTS = [
   { name: 'preview', prerequisites: [], prepare: preparePreview },
   {
@@ -44,13 +54,16 @@ const COMPONENTS = [
     prerequisites: [JAVA, FIREBASE_CLI],
     prepare: prepareBackend,
   },
+  { name: 'watcher', prerequisites: [], prepare: prepareWatcher },
 ];
 
 function selectComponents() {
   const { only } = parseArgs({ options: { only: { type: 'string' } } }).values;
   const components = COMPONENTS.filter(({ name }) => !only || name === only);
   if (components.length === 0) {
-    throw new Error(`--only must be backend or preview, received ${only}`);
+    throw new Error(
+      `--only must be preview, backend or watcher, received ${only}`,
+    );
   }
   return components;
 }
