@@ -1,21 +1,22 @@
-import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
+
+import { clampValue } from './clamp-value.js';
 
 /*
  * A layout is `{ rowCount, colCount, cellAspectRatio, drawers }`. Its geometry
  * holds only lengths, in points. `cellWidth` and `cellHeight` include the gap.
  */
 
-// A highlighted drawer grows at least to the size that shows its label.
-const MIN_HIGHLIGHT_SIZE = { width: 56, height: 40 };
+// A highlighted drawer grows at least to the size that shows its address.
+const MIN_HIGHLIGHT_SIZE = { width: 26, height: 26 };
 const HIGHLIGHT_GROWTH = 6;
 
 function getFramePadding({ width, height }) {
-  return clamp(Math.min(width, height) * 0.03, 2, 6.5);
+  return clampValue(Math.min(width, height) * 0.03, 2, 6.5);
 }
 
 function createGeometry(layout, { cellWidth, cellHeight, padding }) {
-  const gap = clamp(Math.min(cellWidth, cellHeight) * 0.11, 0.75, 5);
+  const gap = clampValue(Math.min(cellWidth, cellHeight) * 0.11, 0.75, 5);
   return {
     width: layout.colCount * cellWidth + 2 * padding,
     height: layout.rowCount * cellHeight + 2 * padding,
@@ -58,6 +59,7 @@ export function scaleGeometry(geometry, scale) {
 }
 
 export function getDrawerRect(geometry, { row, col, rowSpan, colSpan }) {
+  'worklet';
   const { cellWidth, cellHeight, padding, gap } = geometry;
   return {
     x: padding + col * cellWidth + gap / 2,
@@ -89,16 +91,16 @@ export function getHighlightRect(geometry, drawerRect) {
   const maxX = geometry.width + HIGHLIGHT_GROWTH - width;
   const maxY = geometry.height + HIGHLIGHT_GROWTH - height;
   return {
-    x: clamp(center.x - width / 2, -HIGHLIGHT_GROWTH, maxX),
-    y: clamp(center.y - height / 2, -HIGHLIGHT_GROWTH, maxY),
+    x: clampValue(center.x - width / 2, -HIGHLIGHT_GROWTH, maxX),
+    y: clampValue(center.y - height / 2, -HIGHLIGHT_GROWTH, maxY),
     width,
     height,
   };
 }
 
 export function getHandleRect(drawerRect) {
-  const width = clamp(drawerRect.width * 0.28, 4, 96);
-  const height = clamp(drawerRect.height * 0.14, 1.25, 7);
+  const width = clampValue(drawerRect.width * 0.28, 4, 96);
+  const height = clampValue(drawerRect.height * 0.14, 1.25, 7);
   const bottomMargin = Math.min(drawerRect.height * 0.28, 9);
   return {
     x: drawerRect.x + (drawerRect.width - width) / 2,
@@ -110,10 +112,11 @@ export function getHandleRect(drawerRect) {
 
 /** Returns the cell under `point`, or the nearest cell when it is outside. */
 export function getNearestCell(layout, geometry, point) {
+  'worklet';
   const row = Math.floor((point.y - geometry.padding) / geometry.cellHeight);
   const col = Math.floor((point.x - geometry.padding) / geometry.cellWidth);
   return {
-    row: clamp(row, 0, layout.rowCount - 1),
-    col: clamp(col, 0, layout.colCount - 1),
+    row: clampValue(row, 0, layout.rowCount - 1),
+    col: clampValue(col, 0, layout.colCount - 1),
   };
 }

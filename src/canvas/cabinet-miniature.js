@@ -3,7 +3,11 @@ import { Path } from 'react-native-svg';
 import groupBy from 'lodash/groupBy.js';
 
 import { useTheme } from '../common/theme.js';
-import { getDrawerFrontColor, HANDLE_COLOR } from './cabinet-colors.js';
+import {
+  getDrawerFrontColor,
+  HANDLE_COLOR,
+  lightenColor,
+} from './cabinet-colors.js';
 import { fitGeometry } from './cabinet-geometry.js';
 import { getFrontsPath, getHandlesPath } from './cabinet-paths.js';
 import { CabinetSvg } from './cabinet-svg.js';
@@ -23,7 +27,7 @@ export function MiniatureDrawers({ geometry, drawers }) {
         <Path
           key={color}
           d={getFrontsPath(geometry, colorDrawers)}
-          fill={color}
+          fill={lightenColor(color, 0.07)}
         />
       ))}
       {hasHandles && (

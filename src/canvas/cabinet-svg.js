@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { useTheme } from '../common/theme.js';
@@ -9,17 +10,19 @@ export function CabinetSvg({ geometry, width, height, children }) {
   const offsetX = (width - geometry.width) / 2;
   const offsetY = (height - geometry.height) / 2;
   return (
-    <Svg width={width} height={height} aria-hidden>
-      <G transform={`translate(${offsetX} ${offsetY})`}>
-        <Rect
-          width={geometry.width}
-          height={geometry.height}
-          rx={geometry.frameRadius}
-          fill={colors.cabinetFrame}
-        />
-        {children}
-      </G>
-    </Svg>
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <G transform={`translate(${offsetX} ${offsetY})`}>
+          <Rect
+            width={geometry.width}
+            height={geometry.height}
+            rx={geometry.frameRadius}
+            fill={colors.cabinetFrame}
+          />
+          {children}
+        </G>
+      </Svg>
+    </View>
   );
 }
 

@@ -5,37 +5,34 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import clamp from 'lodash/clamp.js';
 
+import { Text } from '../common/text.js';
 import { SPACING } from '../common/theme.js';
 import { CabinetCanvas } from './cabinet-canvas.js';
-import {
-  fitGeometry,
-  getDrawerRect,
-  getNearestCell,
-  scaleGeometry,
-} from './cabinet-geometry.js';
+import { getDrawerRect, scaleGeometry } from './cabinet-geometry.js';
 import { hasRoomForLabel, MAX_DRAWER_FONT_SCALE } from './drawer-detail.js';
 import { DrawerLayer } from './drawer-layer.js';
 import { useZoom } from './use-zoom.js';
 import { useDragSelection } from './use-drag-selection.js';
 import { useDrawerPress } from './use-drawer-press.js';
-import { getContentPoint } from './zoom-transform.js';
+import { getZoomLimits } from './zoom-limits.js';
 
-// At the maximum scale, one cell has room for a 40-character label.
-const ZOOMED_CELL_SIZE = { width: 104, height: 76 };
-
-function getZoomLimits(grid, viewport) {
-  const margin = SPACING.lg;
-  const content = fitGeometry(grid, {
-    width: viewport.width - 2 * margin,
-    height: viewport.height - 2 * margin,
-  });
-  const requiredScale = Math.max(
-    ZOOMED_CELL_SIZE.width / content.cellWidth,
-    ZOOMED_CELL_SIZE.height / content.cellHeight,
+function ZoomHint({ limits: { viewport, content } }) {
+  const spaceBelow = (viewport.height - content.height) / 2;
+  if (spaceBelow < SPACING.xxl) {
+    return null;
+  }
+  return (
+    <Text
+      aria-hidden
+      variant="detail"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}
+      style={styles.hint}
+    >
+      Pinch or double-tap to zoom
+    </Text>
   );
-  return { viewport, content, margin, maxScale: clamp(requiredScale, 2, 6) };
 }
 
 function ZoomableCabinet({
@@ -51,7 +48,12 @@ function ZoomableCabinet({
     MAX_DRAWER_FONT_SCALE,
   );
   const limits = useMemo(
-    () => getZoomLimits({ rowCount, colCount, cellAspectRatio }, viewport),
+    () =>
+      getZoomLimits(
+        { rowCount, colCount, cellAspectRatio },
+        viewport,
+        SPACING.lg,
+      ),
     [rowCount, colCount, cellAspectRatio, viewport],
   );
   const zoom = useZoom(limits, onDragSelect ? 2 : 1);
@@ -72,20 +74,11 @@ function ZoomableCabinet({
     onTap: onDrawerPress,
     onDoubleTap: isDense || zoom.isZoomed ? toggleZoom : null,
   });
-  const dragGesture = useDragSelection({
-    drawers,
-    onDragSelect,
-    getCellAtPoint: point =>
-      getNearestCell(
-        layout,
-        limits.content,
-        getContentPoint(point, transform.get(), limits),
-      ),
-  });
+  const drag = useDragSelection({ layout, limits, transform, onDragSelect });
   const gesture = useSimultaneousGestures(
     zoom.pinchGesture,
     zoom.panGesture,
-    dragGesture,
+    drag.gesture,
   );
 
   const zoomStyle = useAnimatedStyle(() => ({
@@ -118,9 +111,11 @@ function ZoomableCabinet({
               {...sharedProps}
               {...layerProps}
               pressHandlers={pressHandlers}
+              dragRegion={onDragSelect && drag.region}
             />
           </View>
         </Animated.View>
+        {isDense && !zoom.isZoomed && <ZoomHint limits={limits} />}
       </View>
     </GestureDetector>
   );
@@ -157,6 +152,7 @@ export function Cabinet(props) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  hint: { position: 'absolute', bottom: SPACING.sm, userSelect: 'none' },
   unmeasured: { opacity: 0 },
   viewport: {
     position: 'absolute',

@@ -9,7 +9,12 @@ import {
   HIGHLIGHT_OUTLINE_COLOR,
 } from './cabinet-colors.js';
 import { getDrawerRect } from './cabinet-geometry.js';
-import { AlertMark, DrawerHandle, getRectStyle } from './drawer-decorations.js';
+import {
+  AlertMark,
+  ColorBand,
+  DrawerHandle,
+  getRectStyle,
+} from './drawer-decorations.js';
 import { getDetailLevel } from './drawer-detail.js';
 import { DrawerText } from './drawer-text.js';
 
@@ -53,7 +58,7 @@ export const DrawerButton = memo(function DrawerButton({
     <Pressable
       role="button"
       aria-label={getAccessibleName(drawer, itemCount, alertText)}
-      aria-selected={emphasis === 'selected' || emphasis === 'highlighted'}
+      aria-selected={Boolean(emphasis)}
       disabled={isDisabled}
       onPressIn={onPressIn}
       onPress={event => onPress(event, drawer)}
@@ -61,6 +66,9 @@ export const DrawerButton = memo(function DrawerButton({
     >
       {({ pressed }) => (
         <>
+          {emphasis === 'selected' && drawer.color && (
+            <ColorBand color={drawer.color} radius={radius} />
+          )}
           {hasHandle && <DrawerHandle drawerRect={rect} />}
           <DrawerText
             label={drawer.label}

@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import clamp from 'lodash/clamp.js';
 
 import { createThemedStyles, FONTS } from '../common/theme.js';
@@ -14,6 +14,20 @@ export function DrawerHandle({ drawerRect }) {
   const styles = useStyles();
   const rect = getHandleRect({ ...drawerRect, x: 0, y: 0 });
   return <View style={[getRectStyle(rect), styles.handle]} />;
+}
+
+/** Shows the section color that a selected drawer's tint covers. */
+export function ColorBand({ color, radius }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.band,
+        { borderColor: color, borderRadius: radius },
+      ]}
+    />
+  );
 }
 
 export function AlertMark({ drawerRect }) {
@@ -46,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: 7,
     backgroundColor: HANDLE_COLOR,
   },
+  band: { borderBottomWidth: 4 },
   alert: {
     position: 'absolute',
     alignItems: 'center',

@@ -11,7 +11,7 @@ const LABEL_VERTICAL_INSET = 25;
 
 // Ordered from the most detail to the least.
 const DETAIL_LEVELS = [
-  { name: 'full', minWidth: 68, minHeight: 44 },
+  { name: 'full', minWidth: 68, minHeight: 52 },
   { name: 'label', minWidth: 48, minHeight: 35 },
   { name: 'inline', minWidth: 96, minHeight: 17 },
   { name: 'count', minWidth: 34, minHeight: 14 },
@@ -44,12 +44,17 @@ export function getLabelFormat(label, { width, height }, fontScale) {
   const getLineCount = fontSize =>
     Math.max(1, Math.floor(availableHeight / (fontSize * LINE_HEIGHT_RATIO)));
 
+  const canWrap = fontSize =>
+    label.split(' ').every(word => isWithinLine(word, fontSize));
+
   const isFullSize = getDetailLevel({ width, height }, fontScale) === 'full';
-  const hasRoomToWrap = getLineCount(LARGE_FONT_SIZE) >= 4;
+  const fitsLargeFont =
+    isWithinLine(label, LARGE_FONT_SIZE) ||
+    (canWrap(LARGE_FONT_SIZE) && getLineCount(LARGE_FONT_SIZE) >= 4);
   const fontSize =
-    isFullSize && (hasRoomToWrap || isWithinLine(label, LARGE_FONT_SIZE))
-      ? LARGE_FONT_SIZE
-      : SMALL_FONT_SIZE;
-  const canWrap = label.split(' ').every(word => isWithinLine(word, fontSize));
-  return { fontSize, lineCount: canWrap ? getLineCount(fontSize) : 1 };
+    isFullSize && fitsLargeFont ? LARGE_FONT_SIZE : SMALL_FONT_SIZE;
+  return {
+    fontSize,
+    lineCount: canWrap(fontSize) ? getLineCount(fontSize) : 1,
+  };
 }

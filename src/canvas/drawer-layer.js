@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../common/theme.js';
+import { DragOutline } from './drag-outline.js';
 import { DrawerButton } from './drawer-button.js';
 import { HighlightedDrawer } from './highlighted-drawer.js';
 
@@ -33,6 +34,7 @@ export function DrawerLayer({
   geometry,
   fontScale,
   pressHandlers,
+  dragRegion,
   getDrawerStatus,
   highlightedDrawerId,
   matchingDrawerIds,
@@ -74,6 +76,13 @@ export function DrawerLayer({
   return (
     <>
       {drawers.map(renderDrawer)}
+      {dragRegion && (
+        <DragOutline
+          region={dragRegion}
+          geometry={geometry}
+          zIndex={Z_INDEXES.highlighted}
+        />
+      )}
       {Boolean(highlightedDrawerId || matchingDrawerIds) && (
         <View
           style={[

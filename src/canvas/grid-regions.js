@@ -25,6 +25,7 @@ export function listGridCells({ rowCount, colCount }) {
 
 /** Returns the smallest region around `regions`. A missing span counts as 1. */
 export function getBoundingRegion(regions) {
+  'worklet';
   const top = Math.min(...regions.map(({ row }) => row));
   const left = Math.min(...regions.map(({ col }) => col));
   const bottom = Math.max(

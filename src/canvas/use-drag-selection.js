@@ -1,38 +1,54 @@
-import { useRef } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
-import isEqual from 'lodash/isEqual.js';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
+import { getNearestCell } from './cabinet-geometry.js';
 import { findIntersectingDrawers, getBoundingRegion } from './grid-regions.js';
 import { MAX_TAP_DISTANCE } from './use-drawer-press.js';
+import { getContentPoint } from './zoom-transform.js';
 
 /**
- * Returns a one-finger gesture that calls `onDragSelect` with the drawers between
- * the first cell and the current one, once per change of cell.
+ * `region` follows a one-finger drag on the UI thread, so React does not render
+ * during it. On release, `onDragSelect` receives the drawers in the region.
  */
-export function useDragSelection({ drawers, getCellAtPoint, onDragSelect }) {
-  const dragRef = useRef(null);
+export function useDragSelection({ layout, limits, transform, onDragSelect }) {
+  const startCell = useSharedValue(null);
+  const region = useSharedValue(null);
+  const gridSize = { rowCount: layout.rowCount, colCount: layout.colCount };
 
-  function startDrag(event) {
-    dragRef.current = { startCell: getCellAtPoint(event), endCell: null };
+  function selectRegion(finalRegion) {
+    onDragSelect(findIntersectingDrawers(layout.drawers, finalRegion));
   }
 
-  function updateDrag(event) {
-    const drag = dragRef.current;
-    const cell = getCellAtPoint(event);
-    if (!isEqual(cell, drag.endCell)) {
-      drag.endCell = cell;
-      const region = getBoundingRegion([drag.startCell, cell]);
-      onDragSelect(findIntersectingDrawers(drawers, region));
-    }
+  function getCellAtPoint(point) {
+    'worklet';
+    const contentPoint = getContentPoint(point, transform.get(), limits);
+    return getNearestCell(gridSize, limits.content, contentPoint);
   }
 
-  return usePanGesture({
+  function updateRegion(event) {
+    'worklet';
+    region.set(getBoundingRegion([startCell.get(), getCellAtPoint(event)]));
+  }
+
+  const gesture = usePanGesture({
     enabled: Boolean(onDragSelect),
-    disableReanimated: true,
     maxPointers: 1,
     minDistance: MAX_TAP_DISTANCE,
-    onBegin: startDrag,
-    onActivate: updateDrag,
-    onUpdate: updateDrag,
+    onBegin: event => {
+      'worklet';
+      startCell.set(getCellAtPoint(event));
+    },
+    onActivate: updateRegion,
+    onUpdate: updateRegion,
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      if (!canceled) {
+        scheduleOnRN(selectRegion, region.get());
+      }
+      region.set(null);
+    },
   });
+
+  return { gesture, region };
 }

@@ -1,3 +1,5 @@
+import { clampValue } from './clamp-value.js';
+
 /*
  * A transform is `{ scale, x, y }`: `x` and `y` are the offset of the content's
  * center from the viewport's center. Limits are
@@ -6,12 +8,6 @@
  */
 
 export const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
-
-// lodash is not available on the UI thread.
-function clampValue(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Keeps the content's edges from moving inside the viewport's margin. */
 export function clampTransform({ scale, x, y }, { viewport, content, margin }) {
@@ -60,6 +56,7 @@ export function getContentPoint(
   transform,
   { viewport, content },
 ) {
+  'worklet';
   const offsetX = viewportPoint.x - viewport.width / 2 - transform.x;
   const offsetY = viewportPoint.y - viewport.height / 2 - transform.y;
   return {

@@ -7,8 +7,7 @@ import { Stepper } from '../common/stepper.js';
 import { Text } from '../common/text.js';
 import { adjustQuantity, setQuantity } from '../store/actions/stock.js';
 import { useInventory, useSession } from '../store/hooks.js';
-import { selectItem } from '../store/selectors.js';
-import { findPlacement } from './item-actions/placement-lookup.js';
+import { findPlacement, selectItem } from '../store/selectors.js';
 import { showResultNotice } from './item-actions/result-notice.js';
 
 // Steps at most this far apart share one notice and one Undo.

@@ -10,6 +10,7 @@ export function listStockAlerts({ expiredCount, lowCount, expiringCount }) {
     .filter(({ count }) => count > 0)
     .map(({ count, status, tone }) => ({
       label: `${formatNumber(count)} ${status}`,
+      status,
       tone,
     }));
 }

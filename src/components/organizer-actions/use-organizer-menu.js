@@ -13,6 +13,7 @@ import {
 import { useSession } from '../../store/hooks.js';
 import { selectOrganizerSummary } from '../../store/selectors.js';
 import { showResultNotice } from '../item-actions/result-notice.js';
+import { useLeaveShare } from '../sharing/use-leave-share.js';
 import { useOrganizerLimit } from '../use-organizer-limit.js';
 import {
   describeOrganizerDeletion,
@@ -70,6 +71,7 @@ export function useOrganizerMenu() {
   const navigation = useNavigation();
   const { showActionSheet } = useOverlays();
   const commands = useOrganizerCommands();
+  const leaveShare = useLeaveShare();
 
   return function openOrganizerMenu(organizer) {
     const isOwner = organizer.role === 'owner';
@@ -122,6 +124,10 @@ export function useOrganizerMenu() {
               'trash-can-outline',
               commands.requestDelete,
             ),
+            isDestructive: true,
+          },
+          !canEdit && {
+            ...createCommand('Leave organizer', 'exit-to-app', leaveShare),
             isDestructive: true,
           },
         ],

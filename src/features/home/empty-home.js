@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { CabinetLogo } from '../../canvas/cabinet-logo.js';
@@ -7,24 +7,20 @@ import { Card } from '../../common/card.js';
 import { ScrollBody } from '../../common/screen.js';
 import { Text } from '../../common/text.js';
 import { SPACING } from '../../common/theme.js';
+import { useIsShortWindow } from '../../components/use-is-short-window.js';
 import { createOrganizer } from '../../store/actions/organizers.js';
 import { useSession } from '../../store/hooks.js';
 import { HomeCards } from './home-cards.js';
 import { SAMPLE_CABINET } from './sample-cabinet.js';
 
-// In a shorter window the picture would push the text out of view.
-const MIN_PICTURE_WINDOW_HEIGHT = 760;
-
 export function EmptyHome() {
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollBody>
       <HomeCards />
       <View style={styles.introduction}>
-        {height >= MIN_PICTURE_WINDOW_HEIGHT && (
-          <CabinetLogo variant="blank" width={160} />
-        )}
+        {!isShortWindow && <CabinetLogo variant="blank" width={160} />}
         <Card isPadded style={styles.card}>
           <Text role="heading" variant="heading" style={styles.text}>
             Map your first cabinet

@@ -6,6 +6,7 @@ import { Card } from '../../common/card.js';
 import { SPACING } from '../../common/theme.js';
 import { EmailVerificationCard } from '../../components/email-verification-card.js';
 import { LocationRow } from '../../components/location-row.js';
+import { InvitationCards } from '../../components/sharing/invitation-cards.js';
 import { useInventory } from '../../store/hooks.js';
 import { selectUnsortedCount } from '../../store/selectors.js';
 
@@ -31,6 +32,7 @@ function UnsortedCard() {
 export function HomeCards() {
   return (
     <View style={styles.cards}>
+      <InvitationCards />
       <EmailVerificationCard />
       <UnsortedCard />
     </View>

@@ -52,8 +52,8 @@ function useOrganizerEntry(organizer) {
 function AlertBadges({ alerts, style }) {
   return (
     <View style={[styles.badges, style]}>
-      {alerts.map(alert => (
-        <Badge key={alert.label} {...alert} />
+      {alerts.map(({ label, tone }) => (
+        <Badge key={label} label={label} tone={tone} />
       ))}
     </View>
   );
@@ -62,6 +62,10 @@ function AlertBadges({ alerts, style }) {
 export function OrganizerTile({ organizer }) {
   const { detail, alerts, openOrganizer, menuButton } =
     useOrganizerEntry(organizer);
+  // More than the most urgent alert and low stock would cover the picture.
+  const visibleAlerts = alerts.filter(
+    ({ status }, index) => index === 0 || status === 'low',
+  );
   const alertLabels = alerts.map(({ label }) => label);
   return (
     <LayoutTile
@@ -73,7 +77,7 @@ export function OrganizerTile({ organizer }) {
       aria-label={[organizer.name, detail, ...alertLabels].join(', ')}
       onPress={openOrganizer}
     >
-      <AlertBadges alerts={alerts} style={styles.tileBadges} />
+      <AlertBadges alerts={visibleAlerts} style={styles.tileBadges} />
     </LayoutTile>
   );
 }

@@ -16,7 +16,7 @@ const GRID_SIZE = { rowCount: 4, colCount: 4 };
 export const SAMPLE_CABINET = {
   ...GRID_SIZE,
   name: 'Sample cabinet',
-  cellAspectRatio: 1.1,
+  cellAspectRatio: 1,
   isSample: true,
   drawers: listGridCells(GRID_SIZE).map(cell => ({
     ...cell,

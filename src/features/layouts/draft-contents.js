@@ -5,10 +5,9 @@ import { findDrawerAtCell } from '#domain/layout';
 import { isOutsideGrid } from '../../canvas/grid-regions.js';
 
 /*
- * Stock stays in the saved drawers until the draft is saved. Saving first applies
- * the draft's transfers, each `{ fromDrawerIds, toDrawerId }` or
- * `{ fromDrawerIds, shouldRemove: true }` over saved ids. The stock of each saved
- * drawer then goes to the draft drawer that covers its top-left cell.
+ * Stock stays in the saved drawers until `saveDraft` runs. It first applies the
+ * draft's transfers, which empty deleted drawers. The stock of each saved drawer
+ * then goes to the draft drawer that covers its top-left cell.
  */
 
 /** Returns the saved drawers that hold stock after `transfers`, each with its `itemIds`. */

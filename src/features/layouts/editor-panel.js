@@ -13,6 +13,7 @@ import { Text } from '../../common/text.js';
 import { TextField } from '../../common/text-field.js';
 import { SIZES, SPACING } from '../../common/theme.js';
 import { useLocalValue } from '../../store/hooks.js';
+import { GridSizeSteppers } from './grid-size-controls.js';
 import { canMergeDrawers } from './layout-draft.js';
 
 const NO_RECENT_COLORS = [];
@@ -25,44 +26,50 @@ const CELL_SHAPES = [
   { label: 'Flat', ratio: 2.5, maxRatio: Infinity },
 ];
 
-// Both panels have this structure and height, so the cabinet does not move
-// under the finger when a drag starts a selection.
-function Panel({
-  caption,
-  hint,
-  hintColor = 'textMuted',
-  action,
-  field,
-  children,
-}) {
+// Both panels have this structure and height, so selecting does not move the cabinet.
+function Panel({ heading, field, children }) {
   return (
     <View style={styles.panel}>
-      <View style={styles.line}>
-        <View accessible aria-live="polite" style={styles.fill}>
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-          <Text variant="detail" color={hintColor}>
-            {hint}
-          </Text>
-        </View>
-        {action}
-      </View>
+      {heading}
       {field}
       <View style={styles.options}>{children}</View>
     </View>
   );
 }
 
-export function OrganizerPanel({ editor, nameError }) {
+function PanelHeading({ caption, hint, hintColor = 'textMuted', children }) {
+  return (
+    <View style={styles.line}>
+      <View accessible aria-live="polite" style={styles.fill}>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+        <Text variant="detail" color={hintColor}>
+          {hint}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function OrganizerPanel({ editor, nameError, hasGridSize }) {
   const { name, cellAspectRatio, drawers } = editor.draft;
   const currentShape = CELL_SHAPES.find(
     ({ maxRatio }) => cellAspectRatio <= maxRatio,
   );
   return (
     <Panel
-      caption={formatCount(drawers.length, 'drawer')}
-      hint="Tap or drag to merge, label or color."
+      heading={
+        hasGridSize ? (
+          <GridSizeSteppers editor={editor} />
+        ) : (
+          <PanelHeading
+            caption={formatCount(drawers.length, 'drawer')}
+            hint="Tap or drag to merge, label or color."
+          />
+        )
+      }
       field={
         <TextField
           label="Name"
@@ -117,6 +124,12 @@ export function SelectionPanel({ editor }) {
     ({ color }) => color === activeDrawer.color,
   );
 
+  const address = getDrawerAddress(activeDrawer);
+  const isSingle = selectedDrawers.length === 1;
+  const subject = isSingle
+    ? `Drawer ${address}`
+    : formatCount(selectedDrawers.length, 'drawer');
+
   function selectNextDrawer() {
     const nextIndex = draft.drawers.indexOf(activeDrawer) + 1;
     editor.selectDrawers(draft.drawers.slice(nextIndex, nextIndex + 1));
@@ -124,22 +137,21 @@ export function SelectionPanel({ editor }) {
 
   return (
     <Panel
-      caption={`${formatCount(selectedDrawers.length, 'drawer')} selected`}
-      {...getSelectionHint(selectedDrawers)}
-      action={
-        <IconButton
-          icon="close"
-          label="Clear selection"
-          onPress={() => editor.selectDrawers([])}
-        />
+      heading={
+        <PanelHeading
+          caption={`${subject} selected`}
+          {...getSelectionHint(selectedDrawers)}
+        >
+          <IconButton
+            icon="close"
+            label="Clear selection"
+            onPress={() => editor.selectDrawers([])}
+          />
+        </PanelHeading>
       }
       field={
         <TextField
-          label={
-            selectedDrawers.length === 1
-              ? 'Label'
-              : `Label of ${getDrawerAddress(activeDrawer)}`
-          }
+          label={isSingle ? 'Label' : `Label of ${address}`}
           value={activeDrawer.label}
           maxLength={MAX_DRAWER_LABEL_LENGTH}
           returnKeyType="next"

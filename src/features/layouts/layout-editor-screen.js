@@ -1,119 +1,47 @@
 import { useState } from 'react';
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import differenceBy from 'lodash/differenceBy.js';
-import isEqual from 'lodash/isEqual.js';
-import omit from 'lodash/omit.js';
 
 import { organizerFieldsSchema } from '#domain/schemas';
-import { formatCount } from '#domain/text';
 import { Cabinet } from '../../canvas/cabinet.js';
 import { Screen } from '../../common/screen.js';
 import { UnavailableScreen } from '../../common/unavailable-screen.js';
-import { useDiscardGuard } from '../../common/use-discard-guard.js';
-import { useOverlays } from '../../common/use-overlays.js';
-import { useOrganizerLimit } from '../../components/use-organizer-limit.js';
-import { createOrganizer } from '../../store/actions/organizers.js';
+import { useIsShortWindow } from '../../components/use-is-short-window.js';
 import { useInventory, useSession } from '../../store/hooks.js';
 import { selectOrganizer } from '../../store/selectors.js';
 import { OrganizerPanel, SelectionPanel } from './editor-panel.js';
 import { getEditorSource } from './editor-source.js';
 import { EditorToolbar } from './editor-toolbar.js';
-import { GridSizeCard } from './grid-size-card.js';
-import { saveDraft } from './save-draft.js';
+import { GridSizeCard } from './grid-size-controls.js';
+import { useDraftSaver } from './use-draft-saver.js';
 import { useLayoutEditor } from './use-layout-editor.js';
 
-/** Opens the new organizer directly above Home, so that Back skips the templates. */
-function openCreatedOrganizer(navigation, organizerId) {
-  navigation.dispatch(state =>
-    CommonActions.reset({
-      ...state,
-      index: 1,
-      routes: [state.routes[0], { name: 'Organizer', params: { organizerId } }],
-    }),
-  );
-}
-
-/** A drawer's photo does not carry over to the drawers that replace it. */
-function getPhotoWarning(baseOrganizer, draft) {
-  const replacedDrawers = differenceBy(
-    baseOrganizer.drawers,
-    draft.drawers,
-    'id',
-  );
-  const photoCount = replacedDrawers.filter(({ photoUrl }) => photoUrl).length;
-  if (photoCount === 0) {
-    return null;
-  }
-  return {
-    title: `Remove ${formatCount(photoCount, 'drawer photo')}?`,
-    message:
-      'Drawers that were merged, split or deleted lose their photo. Item photos are kept.',
-    confirmLabel: 'Remove and save',
-    isDestructive: true,
-  };
-}
-
 function LayoutEditor({ params }) {
-  const session = useSession();
-  const navigation = useNavigation();
-  const { showConfirmation } = useOverlays();
-  const checkOrganizerLimit = useOrganizerLimit();
-  const [source] = useState(() => getEditorSource(session.inventory, params));
+  const { inventory } = useSession();
+  const isShortWindow = useIsShortWindow();
+  const [source] = useState(() => getEditorSource(inventory, params));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const editor = useLayoutEditor({
     ...source,
     initialDrawerId: params.drawerId,
   });
   const { draft } = editor;
-  const { baseOrganizer, templateId } = source;
-  const allowExit = useDiscardGuard(!isEqual(draft, source.initialDraft));
-  const nameError = organizerFieldsSchema.shape.name.safeParse(draft.name).error
-    ?.issues[0].message;
-
-  async function saveNewOrganizer() {
-    if (!(await checkOrganizerLimit())) {
-      return;
-    }
-    const { refusal, organizerId } = createOrganizer(session, {
-      ...omit(draft, 'transfers'),
-      templateId,
-    });
-    if (!refusal) {
-      allowExit();
-      openCreatedOrganizer(navigation, organizerId);
-    }
-  }
-
-  async function saveExistingOrganizer() {
-    const photoWarning = getPhotoWarning(baseOrganizer, draft);
-    if (photoWarning && !(await showConfirmation(photoWarning))) {
-      return;
-    }
-    if (saveDraft(session, draft, baseOrganizer)) {
-      allowExit();
-      navigation.goBack();
-    }
-  }
+  const saveOrganizer = useDraftSaver(draft, source);
+  const nameResult = organizerFieldsSchema.shape.name.safeParse(draft.name);
+  const nameError = nameResult.error?.issues[0].message;
 
   function handleSave() {
-    // A second press during the closing transition must not save again.
-    if (!navigation.isFocused()) {
-      return;
-    }
     setHasSubmitted(true);
     if (nameError) {
       // The name field shows only while nothing is selected.
       editor.selectDrawers([]);
-    } else if (baseOrganizer) {
-      saveExistingOrganizer();
     } else {
-      saveNewOrganizer();
+      saveOrganizer();
     }
   }
 
   return (
     <Screen
-      title={baseOrganizer ? 'Edit layout' : 'New organizer'}
+      title={source.baseOrganizer ? 'Edit layout' : 'New organizer'}
+      subtitle={isShortWindow ? 'Tap or drag to select' : undefined}
       leading="cancel"
       actions={[{ label: 'Save', onPress: handleSave }]}
       toolbar={<EditorToolbar editor={editor} />}
@@ -124,16 +52,13 @@ function LayoutEditor({ params }) {
         ) : (
           <OrganizerPanel
             editor={editor}
+            hasGridSize={isShortWindow}
             nameError={hasSubmitted ? nameError : undefined}
           />
         )
       }
     >
-      <GridSizeCard
-        rowCount={draft.rowCount}
-        colCount={draft.colCount}
-        onChange={editor.setGridSize}
-      />
+      {!isShortWindow && <GridSizeCard editor={editor} />}
       <Cabinet
         layout={draft}
         selectedDrawerIds={new Set(editor.selectedDrawers.map(({ id }) => id))}

@@ -1,7 +1,8 @@
-import { getSectionColor } from '../../canvas/cabinet-colors.js';
 import { listGridCells } from '../../canvas/grid-regions.js';
 
 const BASEPLATE_PITCH_MM = 42;
+const BASEPLATE_COLOR = '#3FB3B0';
+const CADDY_COLOR = '#EBC547';
 
 /** Each element of `drawerCounts` divides one row into that many equal drawers. */
 function divideRows(colCount, drawerCounts) {
@@ -47,7 +48,7 @@ function createCaddy({ id, title, ...definition }) {
     title,
     detail: `Caddy · ${definition.size.join(' × ')}`,
     organizerName: title,
-    layout: createLayout(definition, getSectionColor('Yellow')),
+    layout: createLayout(definition, CADDY_COLOR),
   };
 }
 
@@ -59,30 +60,18 @@ function createBaseplate(size) {
     title,
     detail: `${size.map(count => count * BASEPLATE_PITCH_MM).join(' × ')} mm`,
     organizerName: title,
-    layout: createLayout({ size, cellAspectRatio: 1 }, getSectionColor('Teal')),
+    layout: createLayout({ size, cellAspectRatio: 1 }, BASEPLATE_COLOR),
   };
 }
 
 // `size` is [rowCount, colCount]. Organizers store a template's id, so ids never change.
+// The first six show every type before the user scrolls.
 export const TEMPLATES = [
   createCabinet({ size: [8, 8], cellAspectRatio: 1.38 }),
   createCabinet({
     size: [7, 8],
     cellAspectRatio: 1.21,
     drawerCounts: [8, 8, 8, 8, 4, 4, 4],
-  }),
-  createCabinet({ size: [6, 4], cellAspectRatio: 2.09 }),
-  createCabinet({ size: [4, 4], cellAspectRatio: 1.38 }),
-  createCabinet({ size: [12, 5], cellAspectRatio: 1.33 }),
-  createCabinet({ size: [12, 4], cellAspectRatio: 1.66 }),
-  createCabinet({ shape: 'Tower', size: [8, 3], cellAspectRatio: 1.48 }),
-  createCabinet({ shape: 'Tower', size: [9, 1], cellAspectRatio: 2.8 }),
-  createCabinet({ shape: 'Tower', size: [6, 1], cellAspectRatio: 2.6 }),
-  createCabinet({
-    shape: 'Chest',
-    size: [3, 6],
-    cellAspectRatio: 0.66,
-    drawerCounts: [3, 2, 1],
   }),
   createCaddy({
     id: 'tackle-tray',
@@ -95,6 +84,21 @@ export const TEMPLATES = [
     title: 'Large tray',
     size: [4, 6],
     cellAspectRatio: 1.03,
+  }),
+  createBaseplate([3, 3]),
+  createBaseplate([4, 4]),
+  createCabinet({ size: [6, 4], cellAspectRatio: 2.09 }),
+  createCabinet({ size: [4, 4], cellAspectRatio: 1.38 }),
+  createCabinet({ size: [12, 5], cellAspectRatio: 1.33 }),
+  createCabinet({ size: [12, 4], cellAspectRatio: 1.66 }),
+  createCabinet({ shape: 'Tower', size: [8, 3], cellAspectRatio: 1.48 }),
+  createCabinet({ shape: 'Tower', size: [9, 1], cellAspectRatio: 2.8 }),
+  createCabinet({ shape: 'Tower', size: [6, 1], cellAspectRatio: 2.6 }),
+  createCabinet({
+    shape: 'Chest',
+    size: [3, 6],
+    cellAspectRatio: 0.66,
+    drawerCounts: [3, 2, 1],
   }),
   createCaddy({
     id: 'parts-case',
@@ -121,8 +125,6 @@ export const TEMPLATES = [
     size: [4, 7],
     cellAspectRatio: 0.95,
   }),
-  createBaseplate([3, 3]),
-  createBaseplate([4, 4]),
   createBaseplate([5, 5]),
   createBaseplate([6, 6]),
   createBaseplate([8, 5]),

@@ -7,6 +7,7 @@ import { isOutsideGrid } from '../../canvas/grid-regions.js';
 import { useServices } from '../../common/services-context.js';
 import { useOverlays } from '../../common/use-overlays.js';
 import { getDrawerName } from '../../components/drawer-names.js';
+import { useContentsPrompt } from '../../components/use-contents-prompt.js';
 import { useDrawerSummaries } from '../../components/use-drawer-summaries.js';
 import {
   findResizeBlockers,
@@ -29,7 +30,6 @@ import {
   splitDrawers,
   updateDrawers,
 } from './layout-draft.js';
-import { useContentsPrompt } from './use-contents-prompt.js';
 
 function useDraftStock(baseOrganizer, { drawers, transfers }) {
   const summaries = useDrawerSummaries(baseOrganizer?.id);
@@ -117,6 +117,7 @@ export function useLayoutEditor({
     if (contents.itemIds.length > 0) {
       transfer = await requestTransfer({
         contents,
+        note: 'Nothing changes until you save.',
         drawerCount: selectedDrawers.length,
         droppedDrawerIds: baseOrganizer.drawers
           .filter(drawer => isOutsideGrid(drawer, draft))

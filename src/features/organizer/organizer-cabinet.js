@@ -28,10 +28,12 @@ export function OrganizerCabinet({
   const [filterLabel, setFilterLabel] = useState(null);
   const filters = listMatchingFilters(summaries);
   const activeFilter = filters.find(({ label }) => label === filterLabel);
+  const hasBar =
+    !highlightedDrawerId && (filters.length > 0 || Boolean(organizer.photoUrl));
 
   return (
     <>
-      {!highlightedDrawerId && (
+      {hasBar && (
         <View style={styles.bar}>
           <ChipRow style={styles.chips}>
             <Chip
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.md,
-    marginBottom: -SPACING.sm,
+    marginBottom: -SPACING.xs,
   },
   chips: { flexGrow: 1, flexShrink: 1 },
   photo: { marginLeft: SPACING.sm, marginRight: SPACING.lg },

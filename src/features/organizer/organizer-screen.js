@@ -9,6 +9,7 @@ import { describeOrganizerSize } from '../../components/organizer-actions/organi
 import { useOrganizerMenu } from '../../components/organizer-actions/use-organizer-menu.js';
 import { usePhotoMenu } from '../../components/photos/use-photo-menu.js';
 import { useDrawerSummaries } from '../../components/use-drawer-summaries.js';
+import { useIsShortWindow } from '../../components/use-is-short-window.js';
 import { useInventory, useSessionState } from '../../store/hooks.js';
 import {
   selectDrawer,
@@ -89,11 +90,13 @@ export function OrganizerScreen({ route, navigation }) {
   const highlightedDrawer = useInventory(selectDrawer, drawerId);
   const summaries = useDrawerSummaries(organizerId);
   const openOrganizerMenu = useOrganizerMenu();
+  const isShortWindow = useIsShortWindow();
   if (!organizer) {
     return <MissingOrganizerScreen />;
   }
 
   const isGuest = organizer.role === 'guest';
+  const hasToolbar = !isGuest && !(highlightedDrawer && isShortWindow);
   const cabinet = (
     <OrganizerCabinet
       key={`${organizerId}/${drawerId}`}
@@ -130,7 +133,7 @@ export function OrganizerScreen({ route, navigation }) {
           onPress: () => openOrganizerMenu(organizer),
         },
       ]}
-      toolbar={!isGuest && <OrganizerToolbar organizer={organizer} />}
+      toolbar={hasToolbar && <OrganizerToolbar organizer={organizer} />}
       footer={renderFooter()}
       hasPegboard
     >

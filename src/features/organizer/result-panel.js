@@ -9,22 +9,24 @@ import { Text } from '../../common/text.js';
 import { SIZES, SPACING } from '../../common/theme.js';
 import { Touchable } from '../../common/touchable.js';
 import { getDrawerName } from '../../components/drawer-names.js';
-import { findPlacement } from '../../components/item-actions/placement-lookup.js';
 import { ItemRow } from '../../components/item-row.js';
 import { LocationLine } from '../../components/location-line.js';
 import { LocationRow } from '../../components/location-row.js';
 import { PlacementStepper } from '../../components/placement-stepper.js';
 import { useInventory } from '../../store/hooks.js';
-import { selectItem } from '../../store/selectors.js';
+import { findPlacement, selectItem } from '../../store/selectors.js';
 
 function describeLocations(placements, organizerId) {
   if (placements.length > 1) {
     return `${placements.length} other places`;
   }
   const [{ drawer }] = placements;
-  return drawer && drawer.organizerId !== organizerId
-    ? drawer.organizer.name
-    : getDrawerName(drawer);
+  if (!drawer) {
+    return getDrawerName(null);
+  }
+  return drawer.organizerId === organizerId
+    ? `drawer ${drawer.address}`
+    : drawer.organizer.name;
 }
 
 /** Names the item's other stock. A press shows the other drawer, or the item's list of them. */

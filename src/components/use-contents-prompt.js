@@ -1,10 +1,13 @@
 import { formatCount } from '#domain/text';
-import { Button } from '../../common/button.js';
-import { Dialog } from '../../common/dialog.js';
-import { useOverlays } from '../../common/use-overlays.js';
-import { useDrawerPicker } from '../../components/drawer-picker.js';
+import { Button } from '../common/button.js';
+import { Dialog } from '../common/dialog.js';
+import { useOverlays } from '../common/use-overlays.js';
+import { useDrawerPicker } from './drawer-picker.js';
 
-function ContentsDialog({ drawerCount, itemCount, onClose }) {
+const CONTENTS_MESSAGE =
+  'Move the contents, or delete them too. An item that is in no other drawer then stays in Unsorted with a count of 0.';
+
+function ContentsDialog({ drawerCount, itemCount, note, onClose }) {
   const items = formatCount(itemCount, 'item');
   const subject =
     drawerCount === 1
@@ -13,7 +16,7 @@ function ContentsDialog({ drawerCount, itemCount, onClose }) {
   return (
     <Dialog
       title={`${subject} ${items}`}
-      message="Move the contents, or delete them too. Stock in other drawers is kept, and nothing changes until you save."
+      message={[CONTENTS_MESSAGE, note].filter(Boolean).join(' ')}
       onClose={onClose}
       footer={
         <>
@@ -32,7 +35,8 @@ function ContentsDialog({ drawerCount, itemCount, onClose }) {
 
 /**
  * Returns a function that asks what happens to the contents of deleted drawers.
- * It resolves to a transfer, or to undefined when the user cancels.
+ * `contents` is `{ drawerIds, itemIds }`. It resolves to a transfer for `saveDraft`,
+ * or to undefined when the user cancels.
  */
 export function useContentsPrompt(organizer) {
   const { showOverlay } = useOverlays();
@@ -41,11 +45,13 @@ export function useContentsPrompt(organizer) {
   return async function requestTransfer({
     drawerCount,
     contents,
-    droppedDrawerIds,
+    droppedDrawerIds = [],
+    note,
   }) {
     const fromDrawerIds = contents.drawerIds;
     const choice = await showOverlay(ContentsDialog, {
       drawerCount,
+      note,
       itemCount: contents.itemIds.length,
     });
     if (!choice) {

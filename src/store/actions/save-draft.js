@@ -1,6 +1,6 @@
-import { saveLayout } from '../../store/actions/organizers.js';
-import { moveStock, removePlacements } from '../../store/actions/stock.js';
-import { selectDrawerSummary } from '../../store/selectors.js';
+import { saveLayout } from './organizers.js';
+import { moveStock, removePlacements } from './stock.js';
+import { selectDrawerSummary } from '../selectors.js';
 
 function applyTransfer(session, { fromDrawerIds, toDrawerId, shouldRemove }) {
   const placements = fromDrawerIds.flatMap(drawerId => {
@@ -24,8 +24,9 @@ function applyTransfer(session, { fromDrawerIds, toDrawerId, shouldRemove }) {
 }
 
 /**
- * Empties the deleted drawers, then saves the layout. Returns false after a
- * refusal, with the earlier steps undone.
+ * Applies `draft.transfers`, each `{ fromDrawerIds, toDrawerId }` or
+ * `{ fromDrawerIds, shouldRemove: true }`, then saves the layout. Returns false
+ * after a refusal, with the earlier steps undone.
  */
 export function saveDraft(session, draft, baseOrganizer) {
   const steps = [
