@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge } from '../../common/badge.js';
@@ -32,15 +31,13 @@ export function MatchCard({ itemId, score }) {
     <Card>
       <ItemRow
         item={item}
-        accessory={
-          <Badge
-            label={`${Math.round(score * 100)}% match`}
-            tone={score >= STRONG_MATCH_SCORE ? 'success' : 'neutral'}
-            style={styles.score}
-          />
-        }
         onPress={() => navigation.push('ItemDetail', { itemId })}
-      />
+      >
+        <Badge
+          label={`${Math.round(score * 100)}% match`}
+          tone={score >= STRONG_MATCH_SCORE ? 'success' : 'neutral'}
+        />
+      </ItemRow>
       {item.placements.map(({ id, drawer, quantity }) => (
         <LocationRow
           key={id}
@@ -53,7 +50,3 @@ export function MatchCard({ itemId, score }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  score: { alignSelf: 'center' },
-});

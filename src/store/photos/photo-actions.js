@@ -3,7 +3,7 @@ import union from 'lodash/union.js';
 import { v4 as createUuid } from 'uuid';
 
 import { createDelete, createUpsert } from '#domain/changes';
-import { getPhotoUrl } from '#domain/photos';
+import { getPhotoUrl, MAX_ITEM_PHOTO_COUNT } from '#domain/photos';
 import { submitChanges } from '../actions/submit.js';
 import { selectItem } from '../selectors.js';
 import {
@@ -65,7 +65,9 @@ export function saveItemPhotos(session, itemId, draftUrls, baseUrls = []) {
     .filter(photo => !urls.includes(photo.url))
     .map(photo => createDelete(table, photo.id));
 
-  urls.forEach((url, position) => {
+  urls.forEach((url, index) => {
+    // A merge can exceed the limit, and must be refused for that reason.
+    const position = Math.min(index, MAX_ITEM_PHOTO_COUNT - 1);
     const photo = photos.find(candidate => candidate.url === url);
     if (!photo) {
       const recordId = createUuid();

@@ -103,6 +103,15 @@ test('does not restore a photo that was removed while the editor was open', () =
   expect(getPhotoUrls()).toEqual([SECOND_URL]);
 });
 
+test('refuses a merge that gives more than five photos', () => {
+  submitConcurrentChanges(createPhotoChanges('item-1', [THIRD_URL]));
+  const draftUrls = [...BASE_URLS, ...createPhotoUrls(3)];
+
+  expect(saveItemPhotos(session, 'item-1', draftUrls, BASE_URLS)).toEqual({
+    refusal: { code: 'photo-limit' },
+  });
+});
+
 test('copies the photo of another item to a new URL', () => {
   saveItemPhotos(session, 'item-2', [FIRST_URL]);
 
