@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '../../common/formatting.js';
 import { IconButton } from '../../common/icon-button.js';
 import { ProgressBar } from '../../common/progress-bar.js';
@@ -13,6 +13,8 @@ import { useInventory } from '../../store/hooks.js';
 import { selectItem } from '../../store/selectors.js';
 import { AddStockSheet } from './add-stock-sheet.js';
 import { formatStockLevel } from './restock-text.js';
+
+const MIN_INLINE_BADGE_WINDOW_WIDTH = 360;
 
 export function RestockRow({ itemId, kind }) {
   const navigation = useNavigation();
@@ -70,12 +72,16 @@ function LowStockRow({ item, ...rowProps }) {
 }
 
 function ExpiryRow({ item, ...rowProps }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WINDOW_WIDTH;
+  const badge = (
+    <View>
+      <ExpiryBadge item={item} isCompact />
+    </View>
+  );
   return (
-    <ItemRow
-      item={item}
-      accessory={<ExpiryBadge item={item} isCompact />}
-      {...rowProps}
-    >
+    <ItemRow item={item} accessory={isBadgeInline && badge} {...rowProps}>
+      {!isBadgeInline && badge}
       {item.placements
         .filter(placement => placement.quantity > 0)
         .map(placement => (

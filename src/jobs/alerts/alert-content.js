@@ -2,8 +2,6 @@ import { compareNaturally, formatCount } from '#domain/text';
 
 const MAX_NAMED_ITEM_COUNT = 3;
 
-export const ALERT_DATA = { routeName: 'Restock' };
-
 /** Returns "Epoxy, Flux, Glue and 2 more", or "5 items" when `shouldHideNames`. */
 export function describeItems(items, shouldHideNames) {
   if (shouldHideNames) {

@@ -1,5 +1,5 @@
 import { getLocalValue, setLocalValue } from '../../store/local-values.js';
-import { ALERT_DATA, describeItems } from './alert-content.js';
+import { describeItems } from './alert-content.js';
 
 const LOW_ITEM_IDS_KEY = 'lowItemIds';
 
@@ -28,6 +28,5 @@ export function createLowStockAlert(items, { shouldHideNames }) {
       items.length === 1 && !shouldHideNames
         ? `${name}: ${totalQuantity} of ${minQuantity} left`
         : `Time to restock ${describeItems(items, shouldHideNames)}`,
-    data: ALERT_DATA,
   };
 }
