@@ -5,6 +5,7 @@ const MAX_DISPLAY_NAME_LENGTH = 60;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_MESSAGE = 'Enter an email address, like you@example.com.';
 
+export const ACCOUNT_DELETION_TIMEOUT_MS = 300_000;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 5;
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { Button, ButtonRow } from '../common/button.js';
+import { Button } from '../common/button.js';
 import { Card } from '../common/card.js';
 import { showNotice } from '../common/notices.js';
+import { Row } from '../common/row.js';
 import { useServices } from '../common/services-context.js';
-import { Text } from '../common/text.js';
 import { useAuthState } from '../store/auth/auth-context.js';
 import { useLocalValue } from '../store/hooks.js';
 import { useServerMutation } from '../store/server-hooks.js';
@@ -19,64 +19,75 @@ export function EmailVerificationCard({ style }) {
   if (!user || user.isEmailVerified) {
     return null;
   }
-  return <UnverifiedEmailCard email={user.email} style={style} />;
+  return (
+    <Card style={style}>
+      <VerificationRow email={user.email} />
+    </Card>
+  );
 }
 
-function UnverifiedEmailCard({ email, style }) {
+function VerificationRow({ email }) {
   const { auth } = useServices();
   const [isLinkSent, setIsLinkSent] = useLocalValue(
     'isVerificationLinkSent',
     false,
   );
-  const { checkVerification, isChecking } = useVerificationCheck();
+  const check = useVerificationCheck();
   const delivery = useServerMutation({
     mutationFn: () => auth.sendEmailVerification(),
     onSuccess() {
       setIsLinkSent(true);
-      showNotice({ message: 'Link sent' });
+      showNotice({ message: `Link sent to ${email}` });
     },
     onError: showError,
   });
 
+  function reportCheckResult(isVerified) {
+    if (!isVerified) {
+      showNotice({
+        message: 'Not verified yet',
+        action: { label: 'Send again', onPress: () => delivery.mutate() },
+      });
+    }
+  }
+
+  const action = isLinkSent
+    ? {
+        label: 'I’ve verified',
+        onPress: () =>
+          check.mutate(undefined, {
+            onSuccess: reportCheckResult,
+            onError: showError,
+          }),
+      }
+    : { label: 'Send link', onPress: () => delivery.mutate() };
+
   return (
-    <Card isPadded style={style}>
-      <Text variant="title" role="heading">
-        Verify your email
-      </Text>
-      <Text variant="detail" color="textMuted">
-        {isLinkSent
-          ? `Open the link we sent to ${email}, then come back here.`
-          : `Invitations and shared organizers sent to ${email} appear once it’s verified.`}
-      </Text>
-      <ButtonRow>
+    <Row
+      icon="email-outline"
+      title="Verify your email"
+      subtitle={
+        isLinkSent
+          ? 'Open the link in your inbox'
+          : 'To share and get invitations'
+      }
+      trailing={
         <Button
-          variant="secondary"
-          label={isLinkSent ? 'Send again' : 'Send link'}
-          isLoading={delivery.isPending}
-          onPress={() => delivery.mutate()}
+          variant="text"
+          isLoading={delivery.isPending || (isLinkSent && check.isPending)}
+          {...action}
         />
-        {isLinkSent && (
-          <Button
-            variant="secondary"
-            label="I’ve verified"
-            isLoading={isChecking}
-            onPress={checkVerification}
-          />
-        )}
-      </ButtonRow>
-    </Card>
+      }
+    />
   );
 }
 
 /** Also checks, without notices, on mount and on return from the mail app. */
 function useVerificationCheck() {
   const { appState } = useServices();
-  const refreshEmailVerification = useAuthState(
-    state => state.refreshEmailVerification,
-  );
-  const { mutate: startCheck, isPending } = useServerMutation({
-    mutationFn: refreshEmailVerification,
-  });
+  const mutationFn = useAuthState(state => state.refreshEmailVerification);
+  const check = useServerMutation({ mutationFn });
+  const { mutate: startCheck } = check;
 
   useEffect(() => {
     startCheck();
@@ -87,16 +98,5 @@ function useVerificationCheck() {
     });
   }, [appState, startCheck]);
 
-  function checkVerification() {
-    startCheck(undefined, {
-      onSuccess(isVerified) {
-        if (!isVerified) {
-          showNotice({ message: 'Not verified yet. Open the link first.' });
-        }
-      },
-      onError: showError,
-    });
-  }
-
-  return { checkVerification, isChecking: isPending };
+  return check;
 }

@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { codeSchema } from '#domain/accounts';
+import { ACCOUNT_DELETION_TIMEOUT_MS, codeSchema } from '#domain/accounts';
 import { createActionCallable } from '../common/callable.js';
+import { deleteAccount } from './delete-account.js';
 import { initializeAccount } from './initialize-account.js';
 import { sendCode, verifyCode } from './second-factor.js';
 
 const purposeSchema = z.enum(['sign-in', 'enable', 'disable']);
 
-// sendCode and verifyCode require the second factor themselves, by purpose.
+// The handlers check the second factor themselves: signing in precedes it, and a
+// repeated deleteAccount has no access document.
 const ACTIONS = {
   initializeAccount: {
     handler: initializeAccount,
@@ -22,8 +24,13 @@ const ACTIONS = {
     handler: verifyCode,
     isSecondFactorOptional: true,
   },
+  deleteAccount: { handler: deleteAccount, isSecondFactorOptional: true },
 };
 
 export function createAccountFunctions(dependencies) {
-  return { accounts: createActionCallable(dependencies, ACTIONS) };
+  return {
+    accounts: createActionCallable(dependencies, ACTIONS, {
+      timeoutSeconds: ACCOUNT_DELETION_TIMEOUT_MS / 1000,
+    }),
+  };
 }

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop.js';
-import { useLayoutEffect } from 'react';
+import { useDeferredValue, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayProvider } from '../../common/overlay-host.js';
 import { ScreenBannerContext } from '../../common/screen.js';
@@ -17,6 +17,8 @@ export function ScreenCover({ cover, children }) {
         style={[styles.layer, isCovered && styles.hidden]}
         aria-hidden={isCovered}
         collapsable={false}
+        // A restored screen may focus a field by itself.
+        onFocus={isCovered ? () => Keyboard.dismiss() : undefined}
       >
         {children}
       </View>
@@ -34,7 +36,10 @@ export function ScreenCover({ cover, children }) {
 
 /** Keeps the keyboard and Android Back from reaching the covered screen. */
 function InputBlocker() {
-  useBackHandler(true, noop);
+  // The newest handler wins, and at launch the navigation container subscribes
+  // after its children, so this one waits for a second render.
+  const hasMounted = useDeferredValue(true, false);
+  useBackHandler(hasMounted, noop);
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);

@@ -8,13 +8,15 @@ import { subscribeToLockEvents } from './lock-events.js';
 export function useAppLock() {
   const { appState, privacyScreen } = useServices();
   const isEnabled = useSessionState(state => state.profile.appLock);
-  const hasSignedInSinceLaunch = useAuthState(
-    state => state.hasSignedInSinceLaunch,
-  );
-  const [lockCount, setLockCount] = useState(
-    isEnabled && !hasSignedInSinceLaunch ? 1 : 0,
-  );
+  const isNewSignIn = useAuthState(state => state.isNewSignIn);
+  const acknowledgeSignIn = useAuthState(state => state.acknowledgeSignIn);
+  const [lockCount, setLockCount] = useState(isEnabled && !isNewSignIn ? 1 : 0);
   const unlockApp = useCallback(() => setLockCount(0), []);
+
+  // A password entered just now exempts only the first mount from the lock.
+  useEffect(() => {
+    acknowledgeSignIn();
+  }, [acknowledgeSignIn]);
 
   useEffect(() => {
     if (!isEnabled) {

@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../common/button.js';
+import { Text } from '../../common/text.js';
+import { SPACING } from '../../common/theme.js';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -17,16 +20,16 @@ export function ResendButton({ enabledAt, onPress }) {
     return () => clearInterval(timer);
   }, [isWaiting]);
 
-  return (
-    <Button
-      variant="text"
-      label={
-        isWaiting
-          ? `Send a new code in ${remainingSeconds} s`
-          : 'Send a new code'
-      }
-      isDisabled={isWaiting}
-      onPress={onPress}
-    />
-  );
+  if (isWaiting) {
+    return (
+      <Text color="textMuted" style={styles.countdown}>
+        {`You can send a new code in ${remainingSeconds} s`}
+      </Text>
+    );
+  }
+  return <Button variant="text" label="Send a new code" onPress={onPress} />;
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md, textAlign: 'center' },
+});

@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
+import { ACCOUNT_DELETION_TIMEOUT_MS } from '#domain/accounts';
 import { readStoredSignIn, writeStoredSignIn } from './auth-storage.js';
-
-const ACCOUNT_DELETION_TIMEOUT_MS = 300_000;
 
 const SIGNED_OUT_STATE = {
   user: null,
   isSecondFactorRequired: false,
   isPasswordRequired: false,
-  hasSignedInSinceLaunch: false,
+  isNewSignIn: false,
 };
 
 /**
@@ -26,6 +25,7 @@ export function createAuthStore(services) {
     signIn,
     signUp,
     signOut,
+    acknowledgeSignIn: () => store.setState({ isNewSignIn: false }),
     confirmPassword,
     requireSecondFactor,
     sendCode,
@@ -74,7 +74,7 @@ export function createAuthStore(services) {
       user: { ...authUser, displayName },
       isSecondFactorRequired,
       isPasswordRequired: false,
-      hasSignedInSinceLaunch: true,
+      isNewSignIn: store.getState().user === null,
     });
   }
 

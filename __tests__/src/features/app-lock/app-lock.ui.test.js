@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
+import { renderApp } from '../../../../test/render-app.js';
+
+const LOCK_HEADING = 'Drawerdex is locked';
+
+async function renderAccount({ appLock = true, promptResult }) {
+  const authenticate = jest.fn().mockResolvedValue(promptResult);
+  const app = await renderApp({
+    profile: { appLock },
+    initialRoute: { name: 'Account' },
+    services: { biometrics: { authenticate } },
+  });
+  return { ...app, authenticate };
+}
+
+async function resumeApp({ simulate }) {
+  await act(() => simulate.setAppState('background'));
+  await act(() => simulate.setAppState('active'));
+}
+
+test('hides the restored screen from screen readers at launch', async () => {
+  await renderAccount({ promptResult: 'cancelled' });
+
+  expect(screen.getByText(LOCK_HEADING)).toBeOnTheScreen();
+  expect(screen.queryByText('App lock')).not.toBeOnTheScreen();
+});
+
+test('hides the app in the app switcher', async () => {
+  const { services } = await renderAccount({ promptResult: 'success' });
+
+  expect(services.privacyScreen.setEnabled).toHaveBeenLastCalledWith(true);
+});
+
+test('unlocks without a network', async () => {
+  const { authenticate, services } = await renderAccount({
+    promptResult: 'success',
+  });
+  await act(() => services.simulate.setOnline(false));
+
+  await resumeApp(services);
+
+  expect(authenticate).toHaveBeenCalledTimes(2);
+  expect(screen.getByText('App lock')).toBeOnTheScreen();
+});
+
+test('does not reopen a cancelled prompt', async () => {
+  const { authenticate, services } = await renderAccount({
+    promptResult: 'cancelled',
+  });
+
+  await act(() => services.simulate.setAppState('inactive'));
+  await act(() => services.simulate.setAppState('active'));
+
+  expect(authenticate).toHaveBeenCalledTimes(1);
+});
+
+test('covers an open sheet and keeps Android Back from closing it', async () => {
+  const { authenticate, services, user } = await renderAccount({
+    promptResult: 'success',
+  });
+  await user.press(screen.getByText('Retailer'));
+  authenticate.mockResolvedValueOnce('cancelled');
+
+  await resumeApp(services);
+  await act(() => services.simulate.pressBack());
+
+  expect(screen.queryByText('eBay')).not.toBeOnTheScreen();
+  await user.press(screen.getByRole('button', { name: 'Unlock' }));
+  expect(screen.getByText('eBay')).toBeOnTheScreen();
+});
+
+test('unlocks with the account password on a phone without a passcode', async () => {
+  const { user } = await renderAccount({ promptResult: 'unavailable' });
+
+  await user.press(
+    screen.getByRole('button', { name: 'Use account password' }),
+  );
+  await user.paste(screen.getByLabelText('Password'), TEST_ACCOUNT.password);
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText('App lock')).toBeOnTheScreen();
+});
+
+test.each([
+  ['success', true],
+  ['cancelled', false],
+  ['unavailable', false],
+])(
+  'after enabling with the prompt result %s, a resume locks: %s',
+  async (promptResult, isLocked) => {
+    const { authenticate, services } = await renderAccount({
+      appLock: false,
+      promptResult,
+    });
+    await fireEvent(screen.getByLabelText('App lock'), 'valueChange', true);
+    authenticate.mockResolvedValue('cancelled');
+
+    await resumeApp(services);
+
+    expect(screen.queryByText(LOCK_HEADING) !== null).toBe(isLocked);
+  },
+);
