@@ -53,14 +53,14 @@ export function startDocumentListeners(
   }
 
   function handleAccess(access) {
-    // The document is missing until sign-up has created the account.
+    // The document is missing once the account has been deleted.
     if (!access) {
       return;
     }
     if (!isEqual(access, state.store.getState().access)) {
       replicas.applyAccess(access);
-      state.updateAccount({ access });
     }
+    state.updateAccount({ access, isAccessConfirmed: true });
     inventoryStopFunctions.forEach(stop => stop());
     inventoryStopFunctions = access.ownerIds.map(ownerId =>
       watchDocument(database, `inventories/${ownerId}`, requestSync),

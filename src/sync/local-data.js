@@ -18,6 +18,7 @@ export function createLocalData({
   const readCollection = loadCollections(storage);
   const queue = createChangeQueue(storage, readCollection(GROUP_COLLECTION));
   const state = createSyncState(storage, {
+    userId,
     storedRefusals: readCollection(REFUSAL_COLLECTION),
     pendingCount: queue.getPendingCount(),
   });

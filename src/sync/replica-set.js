@@ -19,7 +19,7 @@ export function createReplicaSet({
   onRecordsChange,
   onReplicasChange,
 }) {
-  let access = initialAccess ?? { ownerIds: [userId], shares: [] };
+  let access = initialAccess;
   let replicas = listEditableOwnerIds()
     .map(ownerId =>
       createEditableReplica(ownerId, table =>

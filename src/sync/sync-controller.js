@@ -36,8 +36,8 @@ export function createSyncController(localData, services) {
   }
 
   async function runPassWhenReady(remote) {
-    const { access, isOnline } = store.getState();
-    if (access && isOnline) {
+    const { isAccessConfirmed, isOnline } = store.getState();
+    if (isAccessConfirmed && isOnline) {
       await runSyncPass(localData, remote, currentShareIds);
       store.setState({ lastSyncError: null, failedAttemptCount: 0 });
     }

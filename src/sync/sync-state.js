@@ -1,12 +1,13 @@
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { createStore } from 'zustand/vanilla';
+import { createDefaultAccess } from '#domain/access';
 import { getRefusalKey } from './storage-keys.js';
 
 const ACCOUNT_KEY = 'account';
 
 const INITIAL_ACCOUNT = {
-  access: null,
+  isAccessConfirmed: false,
   confirmedProfile: {
     theme: 'system',
     appLock: false,
@@ -27,8 +28,15 @@ function deriveState(account) {
 }
 
 /** The observable account and sync status. Launch reads it from the device. */
-export function createSyncState(storage, { storedRefusals, pendingCount }) {
-  let account = { ...INITIAL_ACCOUNT, ...storage.readValue(ACCOUNT_KEY) };
+export function createSyncState(
+  storage,
+  { userId, storedRefusals, pendingCount },
+) {
+  let account = {
+    ...INITIAL_ACCOUNT,
+    access: createDefaultAccess(userId),
+    ...storage.readValue(ACCOUNT_KEY),
+  };
   const store = createStore(() => ({
     ...deriveState(account),
     isOnline: true,
