@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { createInventory } from '../test/factories.js';
 import { openApp } from './support/app.js';
 import { createUser, expect, test } from './support/fixtures.js';
@@ -43,4 +44,27 @@ test('enters 10 items into 3 drawers with 10 Returns and 2 taps', async ({
       ).toBeVisible();
     }
   }
+});
+
+test('keeps Undo away from a stepper at the bottom of the screen', async ({
+  page,
+}) => {
+  const items = range(7).map(index => ({
+    name: `Part ${index}`,
+    stock: { A1: 10 },
+  }));
+  await openApp(
+    page,
+    await createUser({ inventory: createInventory({ items }) }),
+  );
+  await page.getByRole('button', { name: /^Bench cabinet,/ }).click();
+  await page.getByRole('button', { name: /^A1,/ }).click();
+  const increaseButton = page.getByRole('button', { name: 'Increase Part 6' });
+  await increaseButton.evaluate(element =>
+    element.scrollIntoView({ block: 'end' }),
+  );
+
+  await increaseButton.click({ clickCount: 3 });
+
+  await expect(page.getByRole('button', { name: 'Part 6: 13' })).toBeVisible();
 });

@@ -54,10 +54,6 @@ export function formatDate(date) {
   return dateFormat.format(typeof date === 'string' ? parseISO(date) : date);
 }
 
-export function formatTime(timestamp) {
-  return timeFormat.format(timestamp);
-}
-
 export function formatRelativeDay(timestamp) {
   if (isToday(timestamp)) {
     return 'Today';
@@ -66,5 +62,5 @@ export function formatRelativeDay(timestamp) {
 }
 
 export function formatDateTime(timestamp) {
-  return `${formatRelativeDay(timestamp)}, ${formatTime(timestamp)}`;
+  return `${formatRelativeDay(timestamp)}, ${timeFormat.format(timestamp)}`;
 }

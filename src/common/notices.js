@@ -1,10 +1,15 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
 } from 'react-native-flash-message';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import inRange from 'lodash/inRange.js';
 import { createStore, useStore } from 'zustand';
 import { ContentColumn } from './content-column.js';
 import { KeyboardSafeView } from './keyboard-safe-view.js';
@@ -17,11 +22,15 @@ import { Touchable } from './touchable.js';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-const offsetStore = createStore(() => ({ reservations: [] }));
+// A three-line notice with its margin, plus half a touch target.
+const NOTICE_AREA_HEIGHT = 124;
+
+const offsetStore = createStore(() => ({ reservations: [], touchY: 0 }));
 
 export function showNotice({ message, onUndo, action, tone = 'inverse' }) {
   const noticeAction = onUndo ? { label: 'Undo', onPress: onUndo } : action;
   const isLong = Boolean(noticeAction) || tone === 'danger';
+  offsetStore.setState({ touchY: 0 });
   showMessage({
     message,
     tone,
@@ -47,11 +56,25 @@ export function reserveNoticeOffset(offset) {
     }));
 }
 
-export function NoticeHost() {
+/** Moves the current notice if it covers the window coordinate `touchY`, so a repeated press cannot hit Undo. */
+export function moveNoticeAwayFrom(touchY) {
+  offsetStore.setState({ touchY });
+}
+
+function useNoticeOffset() {
   const insets = useSafeAreaInsets();
-  const marginBottom = useStore(offsetStore, ({ reservations }) =>
-    Math.max(insets.bottom, ...reservations.map(({ offset }) => offset)),
+  const { height } = useWindowDimensions();
+  const { reservations, touchY } = useStore(offsetStore);
+  const minOffset = Math.max(
+    insets.bottom,
+    ...reservations.map(({ offset }) => offset),
   );
+  const coversTouch = inRange(height - minOffset - touchY, NOTICE_AREA_HEIGHT);
+  return coversTouch ? minOffset + NOTICE_AREA_HEIGHT : minOffset;
+}
+
+export function NoticeHost() {
+  const marginBottom = useNoticeOffset();
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.host]}>
       <ContentColumn style={[styles.host, { marginBottom }]}>

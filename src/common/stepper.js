@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from './formatting.js';
 import { IconButton } from './icon-button.js';
+import { moveNoticeAwayFrom } from './notices.js';
 import { createIntegerSchema } from './number-schemas.js';
 import { useServices } from './services-context.js';
 import { Text } from './text.js';
@@ -34,9 +35,10 @@ export function Stepper({
   function getButtonProps(delta) {
     return {
       isDisabled: delta < 0 ? value <= min : value >= max,
-      onPress() {
+      onPress(event) {
         haptics.trigger('selection');
         onStep(delta);
+        moveNoticeAwayFrom(event.nativeEvent.pageY);
       },
       onRepeat() {
         if (isInRange(displayedValue + delta)) {

@@ -49,7 +49,7 @@ export function DrawerContents({
   }
 
   const footer = (
-    <View onLayout={scroll.onFooterLayout}>
+    <View style={styles.footer} onLayout={scroll.onFooterLayout}>
       <CardCell isFirst={isEmpty} isLast>
         {isReadOnly ? (
           <Row icon="eye-outline" subtitle="Shared with you to view only." />
@@ -122,5 +122,7 @@ function EntrySection({ drawer, quickEntry, ...inputProps }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  // Leaves room for a notice below the links to the adjacent drawers.
+  footer: { paddingBottom: 48 },
   hint: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
 });

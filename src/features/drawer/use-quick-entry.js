@@ -16,8 +16,9 @@ export function useQuickEntry(drawer) {
   const session = useSession();
   const { haptics } = useServices();
   const [text, setText] = useState('');
-  const [addedIdsByDrawer, setAddedIdsByDrawer] = useState({});
-  const addedItemIds = addedIdsByDrawer[drawer.id] ?? NO_ITEM_IDS;
+  const [additions, setAdditions] = useState(null);
+  const addedItemIds =
+    additions?.drawerId === drawer.id ? additions.itemIds : NO_ITEM_IDS;
   const { entries, error } = parseEntries(text);
 
   useDiscardGuard(text.trim() !== '', {
@@ -35,11 +36,9 @@ export function useQuickEntry(drawer) {
     }
     haptics.trigger('success');
     setText('');
-    setAddedIdsByDrawer({
-      [drawer.id]: [
-        ...difference(addedItemIds, result.itemIds),
-        ...result.itemIds,
-      ],
+    setAdditions({
+      drawerId: drawer.id,
+      itemIds: [...difference(addedItemIds, result.itemIds), ...result.itemIds],
     });
     showAdditionNotice(submittedEntries, result);
   }
@@ -47,7 +46,7 @@ export function useQuickEntry(drawer) {
   return { text, setText, entries, error, addedItemIds, submitEntries };
 }
 
-// One new item needs no notice: its row appears above the field, which a notice would cover.
+// One new item needs no notice: its row appears above the field.
 function showAdditionNotice(entries, { newItemCount, undo }) {
   if (entries.length > 1) {
     const message = `Added ${formatCount(entries.length, 'item')}`;

@@ -60,7 +60,11 @@ function ItemEditor({ params, onReset }) {
 
   function createSaveHandler(onSaved) {
     return form.handleSubmit(values => {
-      if (!saveItem(session, { itemId, baseValues, values }).refusal) {
+      // A second press can arrive while the screen closes.
+      if (
+        navigation.isFocused() &&
+        !saveItem(session, { itemId, baseValues, values }).refusal
+      ) {
         removeDraft();
         allowExit();
         showNotice({ message: `Saved ${values.name.trim()}` });
