@@ -9,7 +9,7 @@ import {
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { convertBarcodes, getBarcodeFormats } from './barcode-reader.js';
-import { convertPathToUri } from './file-system.js';
+import { convertPathToUri, moveToTemporaryDirectory } from './file-system.js';
 import { trackSystemSheet } from './system-sheets.js';
 
 const PERMISSIONS_BY_STATUS = {
@@ -68,7 +68,8 @@ function PhotoCamera({ ref, ...cameraProps }) {
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const { filePath } = await output.capturePhotoToFile({}, {});
-      return { uri: convertPathToUri(filePath) };
+      const path = await moveToTemporaryDirectory(filePath, 'jpg');
+      return { uri: convertPathToUri(path) };
     },
   }));
   return (

@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
+import { v4 as createUuid } from 'uuid';
 import { sanitizeFileName } from './file-name.js';
 
 const { fs } = BlobUtil;
@@ -45,4 +46,11 @@ export function getTemporaryDirectory() {
 export async function createTemporaryPath(fileName) {
   await ensureDirectory(getTemporaryDirectory());
   return `${getTemporaryDirectory()}/${sanitizeFileName(fileName)}`;
+}
+
+/** Moves a library's output into the directory that sign-out erases; returns the new path. */
+export async function moveToTemporaryDirectory(sourcePath, extension) {
+  const path = await createTemporaryPath(`${createUuid()}.${extension}`);
+  await fs.mv(sourcePath, path);
+  return path;
 }

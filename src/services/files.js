@@ -83,7 +83,7 @@ function openDirectory(userId) {
     remove: name => removePath(getPath(name)),
     async erase() {
       await removePath(directory);
-      // It holds the user's exports, label sheets and resized photos.
+      // It holds the user's imports, exports, label sheets and camera shots.
       await removePath(getTemporaryDirectory());
     },
   };

@@ -6,7 +6,11 @@ import {
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { convertUriToPath } from './file-system.js';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  moveToTemporaryDirectory,
+} from './file-system.js';
 import { trackSystemSheet } from './system-sheets.js';
 
 const DOCUMENT_TYPES = {
@@ -68,7 +72,11 @@ export const documentPicker = {
         `keepLocalCopy failed for uri ${file.uri}: ${copy.copyError}`,
       );
     }
-    const { size } = await BlobUtil.fs.stat(convertUriToPath(copy.localUri));
-    return { name: file.name ?? 'Untitled', size, uri: copy.localUri };
+    const path = await moveToTemporaryDirectory(
+      convertUriToPath(copy.localUri),
+      'txt',
+    );
+    const { size } = await BlobUtil.fs.stat(path);
+    return { name: file.name ?? 'Untitled', size, uri: convertPathToUri(path) };
   },
 };

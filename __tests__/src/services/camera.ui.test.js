@@ -1,4 +1,5 @@
 import { setPlatform } from '../../../test/native-modules.js';
+import { fileURLToPath } from 'node:url';
 import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import {
@@ -9,6 +10,7 @@ import {
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { camera, CameraView } from '../../../src/services/camera.js';
+import { files } from '../../../src/services/files.js';
 
 const getCameraProps = () => Camera.mock.lastCall[0];
 
@@ -23,16 +25,20 @@ test.each([
   expect(camera.getPermission()).toBe(expected);
 });
 
-test('returns a captured photo as a file URI', async () => {
+test('keeps a captured photo in the directory that sign-out erases', async () => {
+  const sourceUri = await files
+    .openDirectory('user')
+    .writeBytes('shot.jpg', Uint8Array.of(1));
   usePhotoOutput.mockReturnValue({
-    capturePhotoToFile: async () => ({ filePath: '/cache/photo.jpg' }),
+    capturePhotoToFile: async () => ({ filePath: fileURLToPath(sourceUri) }),
   });
   const ref = createRef();
   await render(<CameraView ref={ref} />);
 
-  expect(await ref.current.capturePhoto()).toEqual({
-    uri: 'file:///cache/photo.jpg',
-  });
+  const { uri } = await ref.current.capturePhoto();
+
+  expect(uri).toMatch(/^file:.*\/temporary\/.*\.jpg$/);
+  expect(await files.readBytes(uri)).toEqual(Uint8Array.of(1));
 });
 
 test.each([

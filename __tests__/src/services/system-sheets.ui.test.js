@@ -64,11 +64,10 @@ describe('documentPicker', () => {
       { status: 'success', localUri },
     ]);
 
-    expect(await documentPicker.pickDocument()).toEqual({
-      name: 'parts.csv',
-      size: bytes.length,
-      uri: localUri,
-    });
+    const { uri, ...details } = await documentPicker.pickDocument();
+
+    expect(details).toEqual({ name: 'parts.csv', size: bytes.length });
+    expect(readFileSync(fileURLToPath(uri))).toEqual(bytes);
   });
 
   test('rejects when the copy fails', async () => {

@@ -14,6 +14,7 @@ const VERIFICATION_RATE_LIMIT = {
   userMessage: 'Purchases were checked too often. Try again in an hour.',
 };
 
+// The suffix also excludes inherited keys of billingStores, such as `constructor`.
 const storeIdSchema = z.string().max(40).endsWith('-store');
 
 export function getStore({ billingStores }, storeId) {

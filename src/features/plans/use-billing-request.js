@@ -67,7 +67,7 @@ export function useBillingRequest(subscription) {
         ? buyProduct(services, productId)
         : restoreSubscription(services),
   });
-  const isConfirmedSince =
+  const wasConfirmedLater =
     WAITING_OUTCOMES.includes(outcome) &&
     subscription?.productId === variables.productId;
 
@@ -78,6 +78,6 @@ export function useBillingRequest(subscription) {
     isRestoring: isPending && !variables.productId,
     banner: error
       ? getFailureBanner(error)
-      : BANNERS_BY_OUTCOME[isConfirmedSince ? 'purchased' : outcome],
+      : BANNERS_BY_OUTCOME[wasConfirmedLater ? 'purchased' : outcome],
   };
 }
