@@ -1,7 +1,11 @@
 // A placement whose drawer no longer exists is a tombstone that keeps its quantity
 // and names a `successor`. A late change applies to the tombstone, and the
 // difference is forwarded along the chain of successors.
+//
+// A placement whose whole stock was moved is an empty tombstone with `movedTo`. A
+// late debit follows the stock there, instead of stopping at 0.
 
+import omit from 'lodash/omit.js';
 import { getCurrentDrawerId } from './drawers.js';
 import { getPlacementId } from './placements.js';
 import { createRecord, isActive } from './records.js';
@@ -12,6 +16,10 @@ function createEmptyPlacement(itemId, drawerId, timestamp) {
     { itemId, drawerId, quantity: 0, countedAt: null, deletedAt: timestamp },
     timestamp,
   );
+}
+
+function activatePlacement(placement) {
+  return { ...omit(placement, 'movedTo'), deletedAt: null };
 }
 
 /** Returns the placement to change, or an empty tombstone when none is stored. */
@@ -53,11 +61,14 @@ export function writeQuantity(transaction, placement, quantity, options = {}) {
   const { isActiveWhenEmpty = isActive(placement) } = options;
   const shouldBeActive =
     !placement.successor && (quantity > 0 || isActiveWhenEmpty);
-  transaction.putRecord('placements', {
+  const tombstone = {
     ...placement,
+    deletedAt: placement.deletedAt ?? timestamp,
+  };
+  transaction.putRecord('placements', {
+    ...(shouldBeActive ? activatePlacement(placement) : tombstone),
     quantity,
     updatedAt: Math.max(placement.updatedAt, timestamp),
-    deletedAt: shouldBeActive ? null : (placement.deletedAt ?? timestamp),
   });
   if (placement.successor) {
     const successor = resolveSuccessor(transaction, placement);
@@ -66,9 +77,31 @@ export function writeQuantity(transaction, placement, quantity, options = {}) {
 }
 
 export function addQuantity(transaction, placement, delta, options) {
-  if (!isCountedAfter(placement, transaction.timestamp)) {
+  if (isCountedAfter(placement, transaction.timestamp)) {
+    return;
+  }
+  const { itemId, movedTo } = placement;
+  if (movedTo && delta < 0 && placement.quantity === 0) {
+    const destination = resolvePlacement(transaction, itemId, movedTo.drawerId);
+    addQuantity(transaction, destination, delta);
+  } else {
     const quantity = Math.max(0, placement.quantity + delta);
     writeQuantity(transaction, placement, quantity, options);
+  }
+}
+
+/** `movedTo` only ever names an active placement, so following it cannot loop. */
+export function linkMovedPlacement(
+  transaction,
+  { itemId, fromDrawerId, toDrawerId },
+) {
+  const source = resolvePlacement(transaction, itemId, fromDrawerId);
+  const destination = resolvePlacement(transaction, itemId, toDrawerId);
+  if (!isActive(source) && isActive(destination)) {
+    transaction.putRecord('placements', {
+      ...source,
+      movedTo: { drawerId: toDrawerId },
+    });
   }
 }
 
@@ -84,9 +117,8 @@ export function forwardPlacement(transaction, placement, drawerId) {
     deletedAt: timestamp,
   });
   transaction.putRecord('placements', {
-    ...successor,
+    ...activatePlacement(successor),
     quantity: successor.quantity + placement.quantity,
     updatedAt: Math.max(successor.updatedAt, updatedAt),
-    deletedAt: null,
   });
 }

@@ -14,10 +14,11 @@ export const MAX_CUSTOM_FIELD_NAME_LENGTH = 60;
 export const MAX_CUSTOM_FIELD_VALUE_LENGTH = 1000;
 export const MAX_QUANTITY = 9_999_999;
 
-// Firestore rejects unpaired surrogates and map keys of the form __name__. A
-// rejected commit is retried without limit, so neither may pass validation.
+// Firestore rejects unpaired surrogates and keys of the form __name__, and the
+// callable protocol cannot encode the other two keys. A failed request is retried
+// without limit, so none of these may pass validation.
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
-const RESERVED_KEY_PATTERN = /^__[^]*__$/;
+const RESERVED_KEY_PATTERN = /^(__[^]*__|@type|hasOwnProperty)$/;
 
 export function createTextSchema(maxLength) {
   return z
@@ -61,7 +62,7 @@ export const customFieldNameSchema = createNameSchema(
   MAX_CUSTOM_FIELD_NAME_LENGTH,
 ).refine(
   name => !RESERVED_KEY_PATTERN.test(name),
-  'A name can’t start and end with two underscores.',
+  'This name can’t be used. Choose another.',
 );
 
 export const customFieldTextSchema = createTextSchema(

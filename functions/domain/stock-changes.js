@@ -1,6 +1,7 @@
 import {
   addQuantity,
   isCountedAfter,
+  linkMovedPlacement,
   resolvePlacement,
   resolveSuccessor,
   writeQuantity,
@@ -8,6 +9,7 @@ import {
 import { requireEditableRecord } from './record-changes.js';
 import { isActive } from './records.js';
 import {
+  excludeNewerStock,
   getQuantityBeforeNextCount,
   reapplyNewerMovements,
   recordMovement,
@@ -70,7 +72,9 @@ function getAvailableQuantity(transaction, placement) {
     return getQuantityBeforeNextCount(transaction, placement);
   }
   if (!placement.successor) {
-    return isActive(placement) ? placement.quantity : null;
+    return isActive(placement)
+      ? excludeNewerStock(transaction, placement)
+      : null;
   }
   const successor = resolveSuccessor(transaction, placement);
   const successorQuantity = getAvailableQuantity(transaction, successor);
@@ -106,4 +110,7 @@ export function applyMove(transaction, change) {
     { delta: movedQuantity, otherDrawerId: fromDrawerId },
     KEEP_WHEN_EMPTY,
   );
+  if (quantity === null) {
+    linkMovedPlacement(transaction, change);
+  }
 }

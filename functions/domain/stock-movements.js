@@ -1,3 +1,6 @@
+import clamp from 'lodash/clamp.js';
+import sumBy from 'lodash/sumBy.js';
+
 /**
  * Appends one entry to the item's history. `fields.kind` is 'adjustment', 'count',
  * 'removal' or 'move', and `fields.delta` is signed. A count or removal adds the
@@ -33,17 +36,28 @@ function listMovements(reader, { itemId, drawerId }) {
     .sort((a, b) => a.createdAt - b.createdAt || b.delta - a.delta);
 }
 
+function listNewerMovements(transaction, placement) {
+  // Avoids reading the item's history in the usual case.
+  if (placement.updatedAt <= transaction.timestamp) {
+    return [];
+  }
+  return listMovements(transaction, placement).filter(
+    movement => movement.createdAt > transaction.timestamp,
+  );
+}
+
 /** Returns `countedQuantity` after the movements made later than the transaction. */
 export function reapplyNewerMovements(transaction, placement, countedQuantity) {
-  if (placement.updatedAt <= transaction.timestamp) {
-    return countedQuantity;
-  }
-  return listMovements(transaction, placement)
-    .filter(movement => movement.createdAt > transaction.timestamp)
-    .reduce(
-      (quantity, { delta }) => Math.max(0, quantity + delta),
-      countedQuantity,
-    );
+  return listNewerMovements(transaction, placement).reduce(
+    (quantity, { delta }) => Math.max(0, quantity + delta),
+    countedQuantity,
+  );
+}
+
+/** Returns the current quantity without the stock added later than the transaction. */
+export function excludeNewerStock(transaction, placement) {
+  const netDelta = sumBy(listNewerMovements(transaction, placement), 'delta');
+  return clamp(placement.quantity - netDelta, 0, placement.quantity);
 }
 
 /** Returns the quantity that the first count after the transaction replaced. */

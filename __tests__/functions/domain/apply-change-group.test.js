@@ -87,6 +87,10 @@ describe('validation', () => {
       'a reserved custom field name',
       buildItemEdit({ customFields: { __id__: 1 } }),
     ],
+    [
+      'a custom field named @type',
+      buildItemEdit({ customFields: { '@type': 'a' } }),
+    ],
     ['a nested custom field', buildItemEdit({ customFields: { size: [1] } })],
     ['a revision', buildItemEdit({ revision: 99 })],
     ['a descriptor', [createPhotoUpsert('photo-1', { descriptor: 'nut' })]],

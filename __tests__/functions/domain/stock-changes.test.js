@@ -141,6 +141,29 @@ describe('moveQuantity', () => {
     expect(inventory.getStock()).toEqual({ [A2]: 10 });
   });
 
+  test('makes a late debit of the source follow the stock', () => {
+    inventory.applyChanges(buildMove(A1, A2, null));
+    inventory.applyChanges(buildMove(A2, B1, null));
+    inventory.applyChanges(buildAdjustment(A1, -2));
+
+    expect(inventory.getStock()).toEqual({ [B1]: 8 });
+  });
+
+  test('stops forwarding debits once the source is refilled', () => {
+    inventory.applyChanges(buildMove(A1, A2, null));
+    inventory.applyChanges(buildCount(A1, 0));
+    inventory.applyChanges(buildAdjustment(A1, -2));
+
+    expect(inventory.getStock()).toEqual({ [A1]: 0, [A2]: 10 });
+  });
+
+  test('leaves stock that was added after it in the source', () => {
+    inventory.applyChanges(buildAdjustment(A1, 50));
+    inventory.applyChanges(buildMove(A1, A2, null), DELAYED);
+
+    expect(inventory.getStock()).toEqual({ [A1]: 50, [A2]: 10 });
+  });
+
   test('credits the destination when a later count covers the debit', () => {
     inventory.applyChanges(buildCount(A1, 6));
     inventory.applyChanges(buildMove(A1, A2, 4), DELAYED);
