@@ -40,6 +40,7 @@ module.exports = {
       displayName: 'ui',
       testMatch: ['<rootDir>/__tests__/**/*.ui.test.js'],
       preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: ['<rootDir>/test/setup/testing-library.js'],
       resolver: 'react-native-reanimated/jest/resolver.js',
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       setupFiles: [

@@ -27,8 +27,10 @@ function getHermescCommand() {
 }
 
 function readSourcePaths(sourceMapPath) {
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sources.map(source => path.relative(PROJECT_DIRECTORY, source));
+  const { sections } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(PROJECT_DIRECTORY, source));
 }
 
 function checkBundle(platform) {
