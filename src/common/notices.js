@@ -78,7 +78,7 @@ export function NoticeHost() {
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.host]}>
       <ContentColumn style={[styles.host, { marginBottom }]}>
-        {/* The library's animation restarts on each message, which flickers during a run of taps. */}
+        {/* The library's animation restarts on each message, which flickers during consecutive steps. */}
         <FlashMessage
           position="bottom"
           animated={false}

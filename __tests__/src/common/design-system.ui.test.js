@@ -23,6 +23,8 @@ import { TONES } from '../../../src/common/tones.js';
 import { useOverlays } from '../../../src/common/use-overlays.js';
 import { createFakeDeviceServices } from '../../../test/fake-device-services.js';
 
+jest.useFakeTimers();
+
 const getButton = name => screen.getByRole('button', { name });
 
 async function renderComponent(element) {
@@ -79,8 +81,6 @@ describe.each(Object.keys(THEMES))('%s theme', themeName => {
 });
 
 describe('Stepper', () => {
-  afterEach(() => jest.useRealTimers());
-
   test('reports a step with haptic feedback', async () => {
     const onStep = jest.fn();
     const { user, services } = await renderComponent(
@@ -100,7 +100,6 @@ describe('Stepper', () => {
   });
 
   test('repeats up to the maximum during a long press and reports one step', async () => {
-    jest.useFakeTimers();
     const onStep = jest.fn();
     await renderComponent(
       <Stepper label="Nuts" value={4} max={7} onStep={onStep} />,
