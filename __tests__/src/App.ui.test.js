@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createInventory } from '../../test/factories.js';
 import { TEST_ACCOUNT } from '../../test/fake-auth.js';
 import { launchApp, renderApp } from '../../test/render-app.js';
@@ -62,7 +62,8 @@ test('erases the user’s storage, files and alerts on sign-out', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 
-  await waitFor(async () => expect(await directory.listNames()).toEqual([]));
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(await directory.listNames()).toEqual([]);
   expect(services.openStorage(`user-${TEST_ACCOUNT.id}`).getAllKeys()).toEqual(
     [],
   );
