@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { selectItem, selectItemIds } from '../store/selectors.js';
+import { selectItem } from '../store/selectors.js';
 import { createSearchDocument } from '../store/search/document-fields.js';
 import {
   getDocument,
@@ -9,6 +9,13 @@ import {
 
 // Half of a 60 Hz frame, so touches are handled between slices.
 const SLICE_DURATION_MS = 8;
+
+// Unlike selectItemIds, this leaves the visibility check of each item to the slices.
+function listStoredItemIds(inventory) {
+  return inventory
+    .listReplicas()
+    .flatMap(replica => replica.listRecords('items').map(item => item.id));
+}
 
 /** Returns whether the index changed. A quantity change leaves it as it is. */
 function updateItem(index, inventory, itemId) {
@@ -58,7 +65,7 @@ export function startSearchIndexer({ inventory, searchStore }) {
   );
   // Listing every item is deferred too, until the first screen has rendered.
   const startTimeoutId = setTimeout(
-    () => enqueueItems(selectItemIds(inventory)),
+    () => enqueueItems(listStoredItemIds(inventory)),
     0,
   );
 

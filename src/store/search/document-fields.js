@@ -4,24 +4,23 @@ const CONTEXT_WEIGHT = 1;
 
 /** The searchable fields of a document besides its name, as `{ label, text, weight }`. */
 export function listSecondaryFields(searchDocument) {
-  const { brand, categoryName, barcode, notes, customFields, drawerLabels } =
-    searchDocument;
-  return [
-    { label: 'Brand', text: brand, weight: ATTRIBUTE_WEIGHT },
-    { label: 'Category', text: categoryName, weight: ATTRIBUTE_WEIGHT },
-    { label: 'Barcode', text: barcode, weight: ATTRIBUTE_WEIGHT },
-    ...Object.entries(customFields ?? {}).map(([label, value]) => ({
-      label,
-      text: String(value ?? ''),
-      weight: ATTRIBUTE_WEIGHT,
-    })),
-    { label: 'Notes', text: notes, weight: CONTEXT_WEIGHT },
-    ...(drawerLabels ?? []).map(text => ({
-      label: 'Drawer',
-      text,
-      weight: CONTEXT_WEIGHT,
-    })),
-  ].filter(field => field.text);
+  const fields = [];
+  function addField(label, text, weight) {
+    if (text) {
+      fields.push({ label, text, weight });
+    }
+  }
+  addField('Brand', searchDocument.brand, ATTRIBUTE_WEIGHT);
+  addField('Category', searchDocument.categoryName, ATTRIBUTE_WEIGHT);
+  addField('Barcode', searchDocument.barcode, ATTRIBUTE_WEIGHT);
+  Object.entries(searchDocument.customFields ?? {}).forEach(([label, value]) =>
+    addField(label, value?.toString(), ATTRIBUTE_WEIGHT),
+  );
+  addField('Notes', searchDocument.notes, CONTEXT_WEIGHT);
+  searchDocument.drawerLabels?.forEach(drawerLabel =>
+    addField('Drawer', drawerLabel, CONTEXT_WEIGHT),
+  );
+  return fields;
 }
 
 /** Converts the value of `selectItem` to a document of the search index. */

@@ -56,7 +56,7 @@ function visitMeasureTerms(tokens, index, visit) {
   if (token.hasDetachedUnit) {
     visit('word', token.unitText, token, token);
   }
-  if (token.unitText.endsWith('ohm')) {
+  if (token.unitText.includes('ohm')) {
     visit('word', 'ohm', token, token);
   }
 }

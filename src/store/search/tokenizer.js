@@ -16,7 +16,9 @@ const SYMBOL_REPLACEMENTS = [
 
 const NON_ASCII_PATTERN = /[^ -~]/;
 const RUN_PATTERN =
-  /([a-zA-Z]+)(?![\p{L}\p{M}\p{N}])|(?:#|(?<![\p{L}\d.])\.)(?=\d)|(?:\d\.\d|[\p{L}\p{M}\p{N}])+|[\u{1f300}-\u{1faff}]/gu;
+  /([a-zA-Z]+)(?= |$)|(?:#|(?<![\p{L}\d.])\.)(?=\d)|(?:\d\.\d|[\p{L}\p{M}\p{N}])+|[\u{1f300}-\u{1faff}]/gu;
+// No measure begins like this, which spares trying each number format.
+const PART_NUMBER_PATTERN = /^(?:[a-z]{2}|0\d\d|\d{8})/i;
 const TIMES_SIGN_PATTERN = / *[x*] *(?=\.?\d|[¼-¾⅓-⅞]|$)/iy;
 
 function normalizeSymbols(text) {
@@ -44,7 +46,8 @@ function readToken(text, runMatch, followsTimesSign) {
   if (asciiWord && asciiWord !== 'm') {
     return { type: 'word', text: asciiWord, start, end };
   }
-  const measure = readMeasure(text, start);
+  const measure =
+    !PART_NUMBER_PATTERN.test(runMatch[0]) && readMeasure(text, start);
   if (measure && (followsTimesSign || isStandaloneMeasure(text, measure))) {
     return measure;
   }

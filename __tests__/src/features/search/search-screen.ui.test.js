@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setLocalValue } from '../../../../src/store/local-values.js';
-import { createInventory } from '../../../../test/factories.js';
+import { renderGuestApp } from '../../../../test/catalog-screens.js';
+import { createInventory, ORGANIZER_ID } from '../../../../test/factories.js';
 import { renderApp } from '../../../../test/render-app.js';
 
 const inventory = createInventory({
@@ -80,6 +81,29 @@ test('offers to add an item that is not found', async () => {
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
     'Bicycle pump',
   );
+});
+
+describe('a guest', () => {
+  async function searchAsGuest(query) {
+    const { user } = await renderGuestApp({
+      inventory,
+      initialRoute: { name: 'Search', params: { organizerId: ORGANIZER_ID } },
+    });
+    await user.paste(screen.getByRole('searchbox'), query);
+  }
+
+  test('finds an item in the shared organizer', async () => {
+    await searchAsGuest('bolt');
+
+    expect(await findButton(/^M4 × 16 bolt/)).toBeOnTheScreen();
+  });
+
+  test('is not offered to add an item', async () => {
+    await searchAsGuest('bicycle pump');
+
+    expect(await screen.findByText('No match')).toBeOnTheScreen();
+    expect(screen.queryByText('Add it as a new item')).not.toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {
