@@ -2,7 +2,7 @@ import { createSharingFunctions } from '../functions/src/sharing/functions.js';
 import { callAs, createTestDependencies, readDocument } from './emulator.js';
 
 export const dependencies = createTestDependencies();
-export const sharingFunctions = createSharingFunctions(dependencies);
+const sharingFunctions = createSharingFunctions(dependencies);
 
 export function callSharing(user, action, input) {
   return callAs(sharingFunctions.sharing, user, { action, ...input });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
 import difference from 'lodash/difference.js';
 import {
   createDelete,
@@ -54,6 +56,15 @@ const functions = createFunctions(
     photoDescriber: { describeImage: async () => DESCRIPTION },
   }),
 );
+
+function createReceipt() {
+  return JSON.stringify({
+    subscriptionId: randomUUID(),
+    productId: 'drawerdex.pro.yearly',
+    accountToken: null,
+    expiresAt: Date.now() + millisecondsInDay,
+  });
+}
 
 function createCommitRow(title, actors, getChanges) {
   return {
@@ -166,6 +177,11 @@ const ACCESS_TABLE = [
     endpoint: 'billing.preparePurchase',
     actors: SIGNED_IN_ACTORS,
     getInput: () => ({ storeId: 'test-store' }),
+  },
+  {
+    endpoint: 'billing.verifyPurchase',
+    actors: SIGNED_IN_ACTORS,
+    getInput: () => ({ storeId: 'test-store', receipt: createReceipt() }),
   },
 ];
 

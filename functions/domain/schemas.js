@@ -20,7 +20,7 @@ export const MAX_QUANTITY = 9_999_999;
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 const RESERVED_KEY_PATTERN = /^(__[^]*__|@type|hasOwnProperty)$/;
 
-export function createTextSchema(maxLength) {
+function createTextSchema(maxLength) {
   return z
     .string()
     .trim()

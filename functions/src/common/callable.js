@@ -5,7 +5,7 @@ import { createUserError } from './user-error.js';
 
 const EMPTY_SCHEMA = z.object({});
 
-export function parseInput(schema, input) {
+function parseInput(schema, input) {
   const { data, error } = schema.safeParse(input);
   if (error) {
     throw createUserError(
