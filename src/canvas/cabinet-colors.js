@@ -1,3 +1,5 @@
+import { colord } from 'colord';
+
 import { mixColors, SECTION_COLORS } from '../common/theme.js';
 
 export const HANDLE_COLOR = 'rgba(0, 0, 0, 0.3)';
@@ -11,7 +13,9 @@ export function getDrawerFrontColor({ colors, isDark }, sectionColor) {
   if (!sectionColor) {
     return colors.drawerFront;
   }
-  return mixColors(colors.drawerFront, sectionColor, isDark ? 0.36 : 0.42);
+  // In the dark theme, a near-white color would lower the text contrast below 4.5:1.
+  const darkRatio = colord(sectionColor).brightness() > 0.8 ? 0.27 : 0.36;
+  return mixColors(colors.drawerFront, sectionColor, isDark ? darkRatio : 0.42);
 }
 
 export function lightenColor(color, ratio) {

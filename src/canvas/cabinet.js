@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -63,7 +64,7 @@ function ZoomableCabinet({
     [limits, layoutScale],
   );
 
-  // Waiting for a second tap delays the first, so only dense grids pay for it.
+  // Waiting for a second tap delays the first, so only dense grids have double tap.
   const isDense = drawers.some(
     drawer =>
       !hasRoomForLabel(getDrawerRect(limits.content, drawer), fontScale),
@@ -75,9 +76,9 @@ function ZoomableCabinet({
     onDoubleTap: isDense || zoom.isZoomed ? toggleZoom : null,
   });
   const drag = useDragSelection({ layout, limits, transform, onDragSelect });
-  const gesture = useSimultaneousGestures(
-    zoom.pinchGesture,
-    zoom.panGesture,
+  // On iOS a one-finger pan also tracks one finger of a pinch, unless they compete.
+  const gesture = useCompetingGestures(
+    useSimultaneousGestures(zoom.pinchGesture, zoom.panGesture),
     drag.gesture,
   );
 

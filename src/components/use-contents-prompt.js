@@ -5,7 +5,7 @@ import { useOverlays } from '../common/use-overlays.js';
 import { useDrawerPicker } from './drawer-picker.js';
 
 const CONTENTS_MESSAGE =
-  'Move the contents, or delete them too. An item that is in no other drawer then stays in Unsorted with a count of 0.';
+  'If you delete the contents, an item that is in no other drawer stays in Unsorted with a count of 0.';
 
 function ContentsDialog({ drawerCount, itemCount, note, onClose }) {
   const items = formatCount(itemCount, 'item');

@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq.js';
 
+import { RETENTION_DAY_COUNT } from '#domain/records';
 import { formatCount } from '#domain/text';
 import { selectDrawerSummary, selectItem } from '../../store/selectors.js';
 
@@ -26,7 +27,7 @@ export function describeOrganizerDeletion(inventory, organizer) {
       : `This deletes ${drawers}.`,
     keptCount > 0 &&
       `${formatCount(keptCount, 'item')} also stored elsewhere will keep the stock there.`,
-    'You can restore it from Recently deleted for 30 days.',
+    `You can restore it from Recently deleted for ${RETENTION_DAY_COUNT} days.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

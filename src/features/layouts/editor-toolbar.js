@@ -14,6 +14,7 @@ export function EditorToolbar({ editor }) {
         {
           label: 'Merge',
           icon: 'table-merge-cells',
+          accessibilityHint: 'Joins selected drawers that form a rectangle',
           isDisabled: !canMergeDrawers(selectedDrawers),
           onPress: editor.mergeSelection,
         },

@@ -13,7 +13,7 @@ import {
 /*
  * A draft is the unsaved layout: `{ name, rowCount, colCount, cellAspectRatio,
  * drawers, transfers }`. A drawer keeps its saved id only while its region is
- * unchanged. `draft-contents.js` describes `transfers`.
+ * unchanged. `saveDraft` describes `transfers`.
  */
 
 const GRID_FIELDS = ['rowCount', 'colCount', 'cellAspectRatio'];

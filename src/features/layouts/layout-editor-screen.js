@@ -19,10 +19,7 @@ function LayoutEditor({ params }) {
   const isShortWindow = useIsShortWindow();
   const [source] = useState(() => getEditorSource(inventory, params));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const editor = useLayoutEditor({
-    ...source,
-    initialDrawerId: params.drawerId,
-  });
+  const editor = useLayoutEditor(source);
   const { draft } = editor;
   const saveOrganizer = useDraftSaver(draft, source);
   const nameResult = organizerFieldsSchema.shape.name.safeParse(draft.name);

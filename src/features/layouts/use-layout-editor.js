@@ -71,20 +71,11 @@ function getResizeRefusal(draft, { stockedDrawers, itemCounts }, gridSize) {
 }
 
 /** The editor's state and commands. `baseOrganizer` is null for a new organizer. */
-export function useLayoutEditor({
-  initialDraft,
-  initialDrawerId,
-  baseOrganizer,
-}) {
+export function useLayoutEditor({ initialDraft, baseOrganizer }) {
   const { haptics } = useServices();
   const { showMessage } = useOverlays();
   const requestTransfer = useContentsPrompt(baseOrganizer);
-  const [state, setState] = useState(() =>
-    selectDrawers(
-      createEditorState(initialDraft),
-      initialDraft.drawers.filter(({ id }) => id === initialDrawerId),
-    ),
-  );
+  const [state, setState] = useState(() => createEditorState(initialDraft));
   const { draft } = state;
   const stock = useDraftStock(baseOrganizer, draft);
   const selectedDrawers = getSelectedDrawers(state);

@@ -1,0 +1,133 @@
+import { firestore } from '../dev/emulator-admin.js';
+import { createInventory } from '../test/factories.js';
+import { openApp } from './support/app.js';
+import { createUser, expect, test } from './support/fixtures.js';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getDrawer(page, address) {
+  return getButton(page, new RegExp(`^${address},`));
+}
+
+async function getDrawerWidth(page, address) {
+  return (await getDrawer(page, address).boundingBox()).width;
+}
+
+async function dragAcrossDrawers(page, startAddress, endAddress) {
+  await getDrawer(page, startAddress).hover();
+  const { x, y, width, height } = await getDrawer(
+    page,
+    endAddress,
+  ).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+async function countServerRecords({ userId }, table) {
+  const snapshot = await firestore
+    .collection(`inventories/${userId}/${table}`)
+    .where('deletedAt', '==', null)
+    .get();
+  return snapshot.size;
+}
+
+test(
+  'a new account creates a 3 x 3 organizer',
+  { tag: '@check-1' },
+  async ({ page }) => {
+    const user = await createUser();
+    await openApp(page, user);
+
+    await getButton(page, 'Create organizer').click();
+    await getButton(page, 'Start from a blank grid').click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('Workbench');
+    await getButton(page, 'Save').click();
+    await expect(
+      page.getByRole('heading', { name: 'Workbench' }),
+    ).toBeVisible();
+    await expect(getButton(page, /^[A-L]\d+,/)).toHaveCount(9);
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Workbench, 3 × 3 · 9 drawers')).toBeVisible();
+    await expect(getButton(page, /^More for/)).toHaveCount(1);
+    await expect.poll(() => countServerRecords(user, 'drawers')).toBe(9);
+  },
+);
+
+test(
+  'the Free plan offers an upgrade for a second organizer',
+  { tag: '@check-2' },
+  async ({ page }) => {
+    const user = await createUser({
+      plan: 'free',
+      inventory: createInventory(),
+    });
+    await openApp(page, user);
+
+    await getButton(page, 'New organizer').click();
+    await expect(
+      page.getByText('The Free plan includes 1 organizer'),
+    ).toBeVisible();
+    await expect(getButton(page, 'See plans')).toBeVisible();
+    await getButton(page, 'Not now').click();
+
+    await expect(getButton(page, /^More for/)).toHaveCount(1);
+    expect(await countServerRecords(user, 'organizers')).toBe(1);
+  },
+);
+
+test(
+  'a dragged rectangle merges and an L shape does not',
+  { tag: '@check-4' },
+  async ({ page }) => {
+    const user = await createUser({
+      inventory: createInventory({
+        organizers: [{ rowCount: 3, colCount: 3 }],
+      }),
+    });
+    await openApp(page, user);
+    await getButton(page, /^Bench cabinet,/).click();
+    await getButton(page, 'Edit layout').click();
+    await expect(getButton(page, 'Merge')).toBeDisabled();
+
+    await dragAcrossDrawers(page, 'A1', 'A2');
+    await expect(page.getByText('2 drawers selected')).toBeVisible();
+    await getButton(page, 'Merge').click();
+
+    await dragAcrossDrawers(page, 'B1', 'B2');
+    await getDrawer(page, 'C1').click();
+    await expect(
+      page.getByText('Only a rectangle can be merged.'),
+    ).toBeVisible();
+    await expect(getButton(page, 'Merge')).toBeDisabled();
+
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('8 drawers · 0 items')).toBeVisible();
+    await expect(getDrawer(page, 'A2')).toHaveCount(0);
+    const widthRatio =
+      (await getDrawerWidth(page, 'A1')) / (await getDrawerWidth(page, 'B1'));
+    expect(Math.round(widthRatio)).toBe(2);
+    await expect.poll(() => countServerRecords(user, 'drawers')).toBe(8);
+  },
+);
+
+test('a double tap zooms a 12 x 12 grid until its labels show', async ({
+  page,
+}) => {
+  const organizer = { rowCount: 12, colCount: 12, labels: { F6: 'Fuses' } };
+  await openApp(
+    page,
+    await createUser({
+      inventory: createInventory({ organizers: [organizer] }),
+    }),
+  );
+  await getButton(page, /^Bench cabinet,/).click();
+  await expect(getDrawer(page, 'F6')).toHaveText('F6');
+
+  await getDrawer(page, 'F6').dblclick();
+
+  await expect(getDrawer(page, 'F6').getByText('Fuses')).toBeInViewport();
+});
