@@ -12,6 +12,7 @@ async function passBiometricPrompt(page) {
 async function expectDraftBehindLock(page, nameField) {
   await expect(page.getByText('Drawerdex is locked')).toBeVisible();
   await expect(nameField).toHaveCount(0);
+  await expect(page.locator('input:focus')).toHaveCount(0);
   await passBiometricPrompt(page);
   await expect(nameField).toHaveValue('Brass hin');
 }

@@ -112,8 +112,9 @@ export function createAuthStore(services) {
   }
 
   function requireSecondFactor() {
-    // A denial during a credential change concerns the token being replaced.
-    if (runningCredentialChangeCount === 0) {
+    // A token that was revoked or is being replaced is denied too.
+    const { isPasswordRequired } = store.getState();
+    if (!isPasswordRequired && runningCredentialChangeCount === 0) {
       store.setState({ isSecondFactorRequired: true });
     }
   }

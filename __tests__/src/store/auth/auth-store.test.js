@@ -74,6 +74,16 @@ test('keeps the user and asks for the password after a revocation', () => {
   });
 });
 
+test('does not require a code for the denial that a revocation causes', () => {
+  const services = createSignedInServices();
+  const store = launchStore(services);
+  services.auth.simulate.revokeSignIn();
+
+  store.getState().requireSecondFactor();
+
+  expect(store.getState().isSecondFactorRequired).toBe(false);
+});
+
 test('asks for the password when the server requires it', async () => {
   const services = createSignedInServices();
   const error = Object.assign(new Error('unauthenticated'), {
