@@ -1,4 +1,4 @@
-import { compareNaturally, formatCount } from '#domain/text';
+import { formatCount } from '#domain/text';
 
 const MAX_NAMED_ITEM_COUNT = 3;
 
@@ -9,7 +9,7 @@ export function describeItems(items, shouldHideNames) {
   }
   const names = items
     .map(item => item.name)
-    .sort(compareNaturally)
+    .sort()
     .slice(0, MAX_NAMED_ITEM_COUNT);
   const remainingCount = items.length - names.length;
   return remainingCount > 0

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { createUpsert } from '#domain/changes';
+import { getPhotoUrl } from '#domain/photos';
 import { addStock } from '../../../../src/features/restock/add-stock.js';
 import { selectItem, selectItems } from '../../../../src/store/selectors.js';
 import { createInventory, getDrawerId } from '../../../../test/factories.js';
@@ -17,9 +20,9 @@ async function listSyncedItems(session) {
   return selectItems(session.inventory);
 }
 
-async function restockItem(fields, purchase) {
+async function restockItem(fields, purchase, extraChangeLists = []) {
   const { session } = await createTestSession({
-    inventory: createInventory({ items: [fields] }),
+    inventory: [...createInventory({ items: [fields] }), ...extraChangeLists],
   });
   const { undo } = addStock(session, selectItem(session.inventory, 'item-1'), {
     drawerId: getDrawerId('A1'),
@@ -61,6 +64,20 @@ test('keeps both dates with a separate item', async () => {
     { name: 'Epoxy', totalQuantity: 7, expiresOn: OLD_DATE },
     { name: 'Epoxy', totalQuantity: 20, expiresOn: NEW_DATE },
   ]);
+});
+
+test('copies the photos to a separate item', async () => {
+  const photo = {
+    itemId: 'item-1',
+    url: getPhotoUrl(randomUUID()),
+    position: 0,
+  };
+
+  const { items } = await restockItem(DATED_ITEM, {}, [
+    [createUpsert('itemPhotos', 'photo-1', photo)],
+  ]);
+
+  expect(items.map(item => item.photos.length)).toEqual([1, 1]);
 });
 
 test.each([
