@@ -3,6 +3,8 @@ import { MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
 import { getGroupKey } from './storage-keys.js';
 
 const ACKNOWLEDGED_INDEX_KEY = 'acknowledgedIndex';
+// Firestore rejects a commit above 10 MiB, and a slow upload must not time out.
+const MAX_BATCH_JSON_LENGTH = 250_000;
 
 /**
  * The persisted change groups in the order the user made them. `index` orders
@@ -35,13 +37,16 @@ export function createChangeQueue(storage, storedGroups) {
     );
     const batch = [];
     let changeCount = 0;
+    let jsonLength = 0;
     for (const group of unsentGroups) {
       changeCount += group.changes.length;
+      jsonLength += JSON.stringify(group.changes).length;
       const fitsBatch =
         group.ownerId === unsentGroups[0].ownerId &&
         group.queueId === unsentGroups[0].queueId &&
-        changeCount <= MAX_BATCH_CHANGE_COUNT;
-      if (!fitsBatch) {
+        changeCount <= MAX_BATCH_CHANGE_COUNT &&
+        jsonLength <= MAX_BATCH_JSON_LENGTH;
+      if (!fitsBatch && batch.length > 0) {
         break;
       }
       batch.push(group);

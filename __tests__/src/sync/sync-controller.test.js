@@ -1,4 +1,5 @@
 import { createUpsert, MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
+import { updateItem } from '../../../src/store/actions/items.js';
 import { updatePreferences } from '../../../src/store/actions/preferences.js';
 import { selectItem, selectOrganizers } from '../../../src/store/selectors.js';
 import { adjustStock } from '../../../test/device-edits.js';
@@ -57,6 +58,18 @@ test('splits a long queue into batches', async () => {
     ([, { groups }]) => groups.length,
   );
   expect(batchSizes).toEqual([MAX_BATCH_CHANGE_COUNT, 1]);
+});
+
+test('splits few but large changes into batches', async () => {
+  const { session, services } = await createTestSession({ inventory });
+  services.backend.callFunction.mockClear();
+  for (let count = 0; count < 60; count += 1) {
+    updateItem(session, 'item-1', { notes: 'x'.repeat(5000) });
+  }
+
+  await session.sync.requestSync();
+
+  expect(services.backend.callFunction).toHaveBeenCalledTimes(2);
 });
 
 test('retries a failed push with backoff', async () => {
