@@ -1,3 +1,4 @@
+import { updateItemFlags } from './selectors/flagged-items.js';
 import { selectItem } from './selectors/items.js';
 
 /** The properties of an item that summaries and lists are derived from. */
@@ -70,6 +71,7 @@ function invalidateSummaries(inventory, { replica, writes }, itemIds) {
   for (const { drawerId } of placements) {
     invalidateDrawerSummary(inventory, replica, drawerId);
   }
+  itemIds.forEach(itemId => updateItemFlags(inventory, replica, itemId));
   inventory.cache.lists.clear();
 }
 

@@ -7,6 +7,7 @@ export function createSelectorCache() {
     organizerSummaries: new Map(),
     drawerSummaries: new Map(),
     lists: new Map(),
+    flaggedItems: null,
   };
 }
 

@@ -1,35 +1,41 @@
 /** Holds the records of one table, with a lookup index per queried field. */
 export function createRecordTable(initialRecords) {
   const recordsById = new Map();
-  for (const record of initialRecords) {
-    recordsById.set(record.id, record);
-  }
-  // field -> field value -> record id -> record
+  initialRecords.forEach(record => recordsById.set(record.id, record));
+  // field -> field value -> records
   const indexesByField = new Map();
 
   function addToIndex(index, field, record) {
     const matches = index.get(record[field]);
     if (matches) {
-      matches.set(record.id, record);
+      matches.push(record);
     } else {
-      index.set(record[field], new Map().set(record.id, record));
+      index.set(record[field], [record]);
     }
   }
 
-  function getIndex(field) {
-    let index = indexesByField.get(field);
-    if (!index) {
-      index = new Map();
-      recordsById.forEach(record => addToIndex(index, field, record));
-      indexesByField.set(field, index);
-    }
+  function removeFromIndex(index, field, record) {
+    const matches = index.get(record[field]);
+    matches.splice(matches.lastIndexOf(record), 1);
+  }
+
+  function buildIndex(field) {
+    const index = new Map();
+    recordsById.forEach(record => addToIndex(index, field, record));
+    indexesByField.set(field, index);
     return index;
   }
 
-  /** Lists the records whose `field` equals `value`, or all without `field`. */
+  /**
+   * Lists the records whose `field` equals `value`, or all without `field`.
+   * The array belongs to the index: callers must not modify or retain it.
+   */
   function listRecords(field, value) {
-    const matches = field ? getIndex(field).get(value) : recordsById;
-    return matches ? [...matches.values()] : [];
+    if (!field) {
+      return [...recordsById.values()];
+    }
+    const index = indexesByField.get(field) ?? buildIndex(field);
+    return index.get(value) ?? [];
   }
 
   /** Replaces the record with `recordId`; an undefined `record` removes it. */
@@ -37,7 +43,7 @@ export function createRecordTable(initialRecords) {
     const previous = recordsById.get(recordId);
     if (previous) {
       indexesByField.forEach((index, field) =>
-        index.get(previous[field]).delete(recordId),
+        removeFromIndex(index, field, previous),
       );
     }
     if (record) {

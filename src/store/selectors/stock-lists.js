@@ -1,31 +1,19 @@
 import { createListSelector } from '../selector-cache.js';
-import { getStockStatus, listVisiblePlacements } from './items.js';
+import { selectFlaggedItems } from './flagged-items.js';
 import { compareByName } from './ordering.js';
-import { listEditableReplicas } from './records.js';
 
-/** The records of the items that need attention, found in one pass, unordered. */
-const selectFlaggedItems = createListSelector(inventory => {
-  const flaggedItems = { unsorted: [], low: [], expired: [], soon: [] };
-  for (const replica of listEditableReplicas(inventory)) {
-    for (const item of replica.listRecords('items')) {
-      const placements = listVisiblePlacements(replica, item);
-      if (placements.some(({ drawerId }) => drawerId === null)) {
-        flaggedItems.unsorted.push(item);
-      }
-      if (placements.length > 0 && (item.minQuantity || item.expiresOn)) {
-        const { isLow, expiryStatus } = getStockStatus(
-          item,
-          placements,
-          inventory.today,
-        );
-        if (isLow) {
-          flaggedItems.low.push(item);
-        }
-        flaggedItems[expiryStatus]?.push(item);
-      }
-    }
-  }
-  return flaggedItems;
+/** The records of the items that the user can put away or restock, unordered. */
+const selectItemsByFlag = createListSelector(inventory => {
+  const entries = [...selectFlaggedItems(inventory).values()].filter(
+    entry => entry.role !== 'guest',
+  );
+  const listItems = isMatch => entries.filter(isMatch).map(entry => entry.item);
+  return {
+    unsorted: listItems(entry => entry.isUnsorted),
+    low: listItems(entry => entry.isLow),
+    expired: listItems(entry => entry.expiryStatus === 'expired'),
+    soon: listItems(entry => entry.expiryStatus === 'soon'),
+  };
 });
 
 function compareByExpiry(left, right) {
@@ -39,15 +27,15 @@ function listSortedIds(items, compare) {
 }
 
 export const selectUnsortedItemIds = createListSelector(inventory =>
-  listSortedIds(selectFlaggedItems(inventory).unsorted, compareByName),
+  listSortedIds(selectItemsByFlag(inventory).unsorted, compareByName),
 );
 
 export function selectUnsortedCount(inventory) {
-  return selectFlaggedItems(inventory).unsorted.length;
+  return selectItemsByFlag(inventory).unsorted.length;
 }
 
 export const selectRestockLists = createListSelector(inventory => {
-  const { low, expired, soon } = selectFlaggedItems(inventory);
+  const { low, expired, soon } = selectItemsByFlag(inventory);
   return {
     lowItemIds: listSortedIds(low, compareByName),
     expiredItemIds: listSortedIds(expired, compareByExpiry),
@@ -57,6 +45,6 @@ export const selectRestockLists = createListSelector(inventory => {
 
 /** The number of rows in `selectRestockLists`, without the cost of sorting. */
 export function selectRestockCount(inventory) {
-  const { low, expired, soon } = selectFlaggedItems(inventory);
+  const { low, expired, soon } = selectItemsByFlag(inventory);
   return low.length + expired.length + soon.length;
 }

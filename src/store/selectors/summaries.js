@@ -1,6 +1,6 @@
 import { isActive } from '#domain/records';
 import { createCachedSelector } from '../selector-cache.js';
-import { getStockStatus, listVisiblePlacements } from './items.js';
+import { selectFlaggedItems } from './flagged-items.js';
 import { compareByName } from './ordering.js';
 import { selectDrawer, selectOrganizer } from './organizers.js';
 import { findReplica } from './records.js';
@@ -23,16 +23,9 @@ function listItemsInDrawers(replica, drawers) {
   return [...items];
 }
 
-function countAlerts(inventory, replica, items) {
-  const statuses = items
-    .filter(item => item.minQuantity || item.expiresOn)
-    .map(item =>
-      getStockStatus(
-        item,
-        listVisiblePlacements(replica, item),
-        inventory.today,
-      ),
-    );
+function countAlerts(inventory, items) {
+  const flaggedItems = selectFlaggedItems(inventory);
+  const statuses = items.map(item => flaggedItems.get(item.id)).filter(Boolean);
   const countStatuses = isMatch => statuses.filter(isMatch).length;
   return {
     lowCount: countStatuses(status => status.isLow),
@@ -52,7 +45,7 @@ export const selectDrawerSummary = createCachedSelector(
     const items = listItemsInDrawers(replica, [drawer]).sort(compareByName);
     return {
       itemIds: items.map(item => item.id),
-      ...countAlerts(inventory, replica, items),
+      ...countAlerts(inventory, items),
     };
   },
 );
@@ -68,7 +61,7 @@ export const selectOrganizerSummary = createCachedSelector(
     const items = listItemsInDrawers(replica, organizer.drawers);
     return {
       itemCount: items.length,
-      ...countAlerts(inventory, replica, items),
+      ...countAlerts(inventory, items),
     };
   },
 );
