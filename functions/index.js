@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createFunctions } from './src/create-functions.js';
+import { readLinkConfig } from './src/links/link-config.js';
 import { createOutsideServices, SECRET_KEYS } from './src/outside-services.js';
 import { createFirestoreMediaStore } from './src/photos/firestore-media-store.js';
 
@@ -13,6 +14,7 @@ export const {
   commitChanges,
   eraseExpiredRecords,
   getSharedOrganizer,
+  links,
   lookUpBarcode,
   media,
   photoSearch,
@@ -24,5 +26,6 @@ export const {
   firestore: getFirestore(),
   auth: getAuth(),
   mediaStore: createFirestoreMediaStore(getFirestore()),
+  linkConfig: readLinkConfig(process.env),
   ...createOutsideServices(process.env),
 });

@@ -41,9 +41,10 @@ const DESCRIPTION = {
 };
 const IMAGE_INPUT = { image: JPEG_BYTES.toString('base64') };
 
-// `media` has its own access table. No user calls the others.
+// `media` has its own access table and `links` is public. No user calls the others.
 const NON_CALLABLE_FUNCTION_NAMES = [
   'eraseExpiredRecords',
+  'links',
   'media',
   'receiveAppStoreNotification',
   'receivePlayNotification',

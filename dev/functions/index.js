@@ -19,6 +19,7 @@ export const {
   commitChanges,
   eraseExpiredRecords,
   getSharedOrganizer,
+  links,
   lookUpBarcode,
   media,
   photoSearch,
@@ -34,4 +35,10 @@ export const {
   photoDescriber: createPixelDescriber(),
   barcodeSource: createFakeBarcodeSource(),
   billingStores: { 'test-store': testStore },
+  linkConfig: {
+    operatorName: 'Drawerdex Development',
+    contactEmail: 'support@drawerdex.test',
+    appleTeamId: 'ABCDE12345',
+    androidFingerprints: ['AA:BB:CC'],
+  },
 });

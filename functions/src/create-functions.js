@@ -4,6 +4,7 @@ import { createBarcodeFunctions } from './barcodes/functions.js';
 import { createBillingFunctions } from './billing/functions.js';
 import { createDocumentStore } from './common/document-store.js';
 import { createInventoryFunctions } from './inventory/functions.js';
+import { createLinkFunctions } from './links/functions.js';
 import { createPhotoFunctions } from './photos/functions.js';
 import { createSharingFunctions } from './sharing/functions.js';
 
@@ -23,6 +24,7 @@ export function createFunctions({ secrets = [], ...services }) {
     ...createBarcodeFunctions(dependencies),
     ...createBillingFunctions(dependencies),
     ...createInventoryFunctions(dependencies),
+    ...createLinkFunctions(dependencies),
     ...createPhotoFunctions(dependencies),
     ...createSharingFunctions(dependencies),
   };
