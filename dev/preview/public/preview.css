@@ -19,6 +19,11 @@
 }
 
 @font-face {
+  font-family: 'IBMPlexSans-SemiBold';
+  src: url('/fonts/IBMPlexSans-SemiBold.ttf');
+}
+
+@font-face {
   font-family: 'MaterialDesignIcons';
   src: url('/fonts/MaterialDesignIcons.ttf');
 }

@@ -1,1 +1,5 @@
-export const labelRoutes = [];
+import { LabelsScreen } from './labels-screen.js';
+
+export const labelRoutes = [
+  { name: 'Labels', getComponent: () => LabelsScreen },
+];

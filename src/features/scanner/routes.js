@@ -1,1 +1,7 @@
-export const scannerRoutes = [];
+import { DrawerLinkScreen } from './drawer-link-screen.js';
+import { ScannerScreen } from './scanner-screen.js';
+
+export const scannerRoutes = [
+  { name: 'Scanner', getComponent: () => ScannerScreen },
+  { name: 'DrawerLink', getComponent: () => DrawerLinkScreen },
+];

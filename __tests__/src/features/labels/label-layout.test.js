@@ -1,0 +1,210 @@
+import fc from 'fast-check';
+import { parseLabelFont } from '../../../../src/features/labels/label-font.js';
+import {
+  LABEL_FORMATS,
+  MM,
+} from '../../../../src/features/labels/label-formats.js';
+import { layOutLabels } from '../../../../src/features/labels/label-layout.js';
+import {
+  createLabels,
+  LABEL_FONT_BYTES,
+} from '../../../../test/label-factories.js';
+
+const font = parseLabelFont(LABEL_FONT_BYTES);
+
+function createLayout(options) {
+  return layOutLabels({
+    formatId: 'avery-5160',
+    labels: createLabels(1),
+    font,
+    ...options,
+  });
+}
+
+function layOutSingleLabel(labelFields, options) {
+  const labels = createLabels(1, labelFields);
+  return createLayout({ labels, ...options }).pages[0][0];
+}
+
+function listTexts(labelFields, options) {
+  return layOutSingleLabel(labelFields, options).textLines.map(
+    ({ text }) => text,
+  );
+}
+
+describe('positions', () => {
+  test('puts label 30 of Avery 5160 at its published position', () => {
+    const { pages } = createLayout({ labels: createLabels(30) });
+
+    expect(pages[0][29].frame).toMatchObject({
+      x: 409.5,
+      y: 684,
+      width: 189,
+      height: 72,
+    });
+  });
+
+  test('continues on a new sheet after the last positions of a used one', () => {
+    const { pages } = createLayout({ labels: createLabels(4), startIndex: 28 });
+
+    expect(
+      pages.map(page => page.map(({ frame }) => `${frame.x},${frame.y}`)),
+    ).toEqual([
+      ['211.5,684', '409.5,684'],
+      ['13.5,36', '211.5,36'],
+    ]);
+  });
+
+  test('ignores startIndex on a roll', () => {
+    const options = { formatId: 'brother-dk-11201' };
+
+    expect(createLayout({ ...options, startIndex: 5 })).toEqual(
+      createLayout(options),
+    );
+  });
+
+  test('moves the print by the printer offset', () => {
+    const original = layOutSingleLabel();
+
+    const moved = layOutSingleLabel({}, { offsetMm: { x: 1.5, y: -2 } });
+
+    expect(moved.code.x - original.code.x).toBeCloseTo(1.5 * MM);
+    expect(moved.textLines[0].y - original.textLines[0].y).toBeCloseTo(-2 * MM);
+  });
+
+  test.each([-1, 30, 1.5])('rejects startIndex %s', startIndex => {
+    expect(() => createLayout({ startIndex })).toThrow(
+      `startIndex must be an integer between 0 and 29, received ${startIndex}`,
+    );
+  });
+
+  test('rejects an unknown formatId', () => {
+    expect(() => createLayout({ formatId: 'avery-1' })).toThrow(
+      /formatId must be one of .*, received avery-1/,
+    );
+  });
+});
+
+describe('modular strips', () => {
+  const options = { formatId: 'modular-strip' };
+
+  test.each([
+    [1, 36],
+    [2, 78],
+    [6, 246],
+    [12, 246],
+  ])(
+    'makes the strip for colSpan %i %i mm wide',
+    (colSpan, expectedWidthMm) => {
+      const { frame } = layOutSingleLabel({ colSpan }, options);
+
+      expect(frame.width / MM).toBeCloseTo(expectedWidthMm);
+    },
+  );
+
+  test('starts a new row for a strip that does not fit the current one', () => {
+    const labels = createLabels(2, { colSpan: 4 });
+
+    const [first, second] = createLayout({ ...options, labels }).pages[0];
+
+    expect(second.frame.x).toBe(first.frame.x);
+    expect(second.frame.y).toBeGreaterThan(first.frame.y + first.frame.height);
+  });
+
+  test('marks both ends of each edge for cutting', () => {
+    const { frame, cutMarks } = layOutSingleLabel({}, options);
+
+    const countMarks = (axis, position) =>
+      cutMarks.filter(
+        mark => mark[`${axis}1`] === position && mark[`${axis}2`] === position,
+      ).length;
+    expect([
+      countMarks('x', frame.x),
+      countMarks('x', frame.x + frame.width),
+      countMarks('y', frame.y),
+      countMarks('y', frame.y + frame.height),
+    ]).toEqual([2, 2, 2, 2]);
+  });
+
+  test('uses Letter paper in the United States', () => {
+    expect(createLayout({ ...options, region: 'US' }).pageSize).toEqual({
+      width: 792,
+      height: 612,
+    });
+  });
+});
+
+describe('text', () => {
+  test('shows the address as the title of an unnamed drawer', () => {
+    expect(listTexts({ drawerLabel: '' })).toEqual(['A1', 'Bench cabinet']);
+  });
+
+  test('shrinks a slightly long title on one line', () => {
+    const [shortTitle] = layOutSingleLabel({ drawerLabel: 'Nuts' }).textLines;
+
+    const [title] = layOutSingleLabel({
+      drawerLabel: 'Stainless washers',
+    }).textLines;
+
+    expect(title.text).toBe('Stainless washers');
+    expect(title.fontSize).toBeLessThan(shortTitle.fontSize);
+  });
+
+  test('wraps a long title between words', () => {
+    expect(
+      listTexts({ drawerLabel: 'Stainless washers and wing nuts' }),
+    ).toEqual(['Stainless washers', 'and wing nuts', 'A1 · Bench cabinet']);
+  });
+
+  test('shrinks a long word further instead of breaking it', () => {
+    expect(listTexts({ drawerLabel: 'Sechskantschrauben M8' })[0]).toBe(
+      'Sechskantschrauben',
+    );
+  });
+
+  test('truncates an organizer name that cannot fit a strip', () => {
+    const texts = listTexts(
+      { organizerName: 'WORKSHOP '.repeat(7) },
+      { formatId: 'modular-strip' },
+    );
+
+    expect(texts.at(-1)).toMatch(/…$/);
+  });
+
+  test('composes accents and replaces control characters', () => {
+    expect(listTexts({ drawerLabel: 'E\u0301crous\n\tM3' })[0]).toBe(
+      'Écrous M3',
+    );
+  });
+
+  test.each(LABEL_FORMATS)(
+    'keeps any text between the code and the edges on $id',
+    ({ id }) => {
+      const createTextArbitrary = maxLength =>
+        fc.oneof(
+          fc.string({ maxLength, size: 'max' }),
+          fc.string({ maxLength, size: 'max', unit: 'grapheme' }),
+        );
+      const fieldsArbitrary = fc.record({
+        drawerLabel: createTextArbitrary(40),
+        organizerName: createTextArbitrary(60),
+      });
+
+      fc.assert(
+        fc.property(fieldsArbitrary, fields => {
+          const { frame, code, textLines } = layOutSingleLabel(fields, {
+            formatId: id,
+          });
+          for (const { text, fontSize, x, y } of textLines) {
+            expect(x).toBeCloseTo(code.x + code.size);
+            expect(x + font.measureText(text) * fontSize).toBeLessThan(
+              frame.x + frame.width,
+            );
+            expect(y - fontSize).toBeGreaterThan(frame.y);
+            expect(y).toBeLessThan(frame.y + frame.height);
+          }
+        }),
+      );
+    },
+  );
+});
