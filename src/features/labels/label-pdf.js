@@ -35,7 +35,7 @@ export async function createLabelPdf({
   if (labels.length === 0) {
     throw new RangeError('labels must contain at least one label, received 0');
   }
-  const font = parseLabelFont(new Uint8Array(fontBytes));
+  const font = parseLabelFont(fontBytes);
   const { pageSize, pages } = layOutLabels({ ...layoutOptions, labels, font });
   const pdfDocument = await createPrintDocument();
   const drawTextLine = await createTextRenderer(pdfDocument, {

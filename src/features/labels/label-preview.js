@@ -1,39 +1,70 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatCount } from '#domain/text';
+import { Button } from '../../common/button.js';
 import { IconButton } from '../../common/icon-button.js';
+import { Sheet } from '../../common/sheet.js';
 import { Text } from '../../common/text.js';
 import { createThemedStyles, SPACING } from '../../common/theme.js';
+import { Touchable } from '../../common/touchable.js';
+import { useOverlays } from '../../common/use-overlays.js';
 import { getLabelFormat } from './label-formats.js';
 import { layOutLabels } from './label-layout.js';
 import { LabelPage } from './label-page.js';
 
+// Leaves the options visible below the page.
+const MAX_WINDOW_HEIGHT_RATIO = 0.48;
+
+function EnlargedPageSheet({ title, pageProps, onClose }) {
+  return (
+    <Sheet
+      title={title}
+      subtitle="Swipe to see the whole page."
+      footer={<Button label="Done" onPress={() => onClose()} />}
+      onClose={onClose}
+    >
+      <ScrollView horizontal>
+        <View style={pageProps.pageSize}>
+          <LabelPage {...pageProps} />
+        </View>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
 export function LabelPreview({ job, font }) {
   const styles = useStyles();
+  const { showOverlay } = useOverlays();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const { pageSize, pages } = useMemo(
     () => layOutLabels({ ...job, font }),
     [job, font],
   );
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
+
   const lastPageIndex = pages.length - 1;
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
-  const pageName = `Page ${pageIndex + 1} of ${pages.length}`;
+  const title = `Page ${pageIndex + 1} of ${pages.length}`;
+  const aspectRatio = pageSize.width / pageSize.height;
+  const pageProps = {
+    format: getLabelFormat(job.formatId),
+    pageSize,
+    labelLayouts: pages[pageIndex],
+    usedCount: pageIndex === 0 ? job.startIndex : 0,
+  };
 
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={`${pageName}, ${formatCount(pages[pageIndex].length, 'label')}`}
-        style={[styles.page, { aspectRatio: pageSize.width / pageSize.height }]}
+      <Touchable
+        aria-label={`${title}, ${formatCount(pages[pageIndex].length, 'label')}`}
+        accessibilityHint="Enlarges the page"
+        onPress={() => showOverlay(EnlargedPageSheet, { title, pageProps })}
+        style={[styles.page, { maxWidth: maxHeight * aspectRatio }]}
       >
-        <LabelPage
-          format={getLabelFormat(job.formatId)}
-          pageSize={pageSize}
-          labelLayouts={pages[pageIndex]}
-          usedCount={pageIndex === 0 ? job.startIndex : 0}
-        />
-      </View>
+        <View style={{ aspectRatio }}>
+          <LabelPage {...pageProps} />
+        </View>
+      </Touchable>
       {pages.length > 1 && (
         <View style={styles.pager}>
           <IconButton
@@ -43,7 +74,7 @@ export function LabelPreview({ job, font }) {
             onPress={() => setRequestedPageIndex(pageIndex - 1)}
           />
           <Text variant="detailStrong" color="textMuted" aria-live="polite">
-            {pageName}
+            {title}
           </Text>
           <IconButton
             icon="chevron-right"
@@ -58,12 +89,16 @@ export function LabelPreview({ job, font }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  page: { width: '100%', boxShadow: `0 0 0 1px ${colors.border}` },
+  page: {
+    alignSelf: 'center',
+    width: '100%',
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    marginVertical: -SPACING.sm,
+    marginVertical: -SPACING.md,
   },
 }));

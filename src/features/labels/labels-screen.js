@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useQuery } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy.js';
 import { Chip, ChipRow } from '../../common/chip.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { useServices } from '../../common/services-context.js';
@@ -58,6 +60,10 @@ function OrganizerLabels({ organizer, initialDrawerId }) {
   const fontQuery = useFontQuery();
   const labelJob = useLabelJob(organizer, initialDrawerId);
   const { job, format, selectFormat } = labelJob;
+  // The remembered format comes first, or its chip could start outside the screen.
+  const [formats] = useState(() =>
+    sortBy(LABEL_FORMATS, ({ id }) => id !== format.id),
+  );
   return (
     <ScrollScreen
       title={TITLE}
@@ -71,7 +77,7 @@ function OrganizerLabels({ organizer, initialDrawerId }) {
       }
     >
       <ChipRow isInset>
-        {LABEL_FORMATS.map(({ id, name }) => (
+        {formats.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
