@@ -1,0 +1,72 @@
+import { suggestMapping } from './csv/column-mapping.js';
+import { listDataRecords, readCsvTable } from './csv/csv-table.js';
+import { createFieldReaders } from './csv/field-readers.js';
+import { parseRow } from './csv/row-parser.js';
+import { decodeFile, ImportFileError } from './import-file.js';
+
+function createFileFailure(message) {
+  const errors = [{ lineNumber: 1, name: null, message }];
+  return { rows: [], errors, warnings: [], questions: [] };
+}
+
+/**
+ * Converts the records of `table` to inventory rows.
+ *
+ * @param answers By column index, the convention chosen for each of `questions`.
+ *   A row that depends on an unanswered question is skipped.
+ * @returns `{ rows, errors, warnings, questions }`. An error (the row is skipped)
+ *   and a warning (it is imported) are `{ lineNumber, name, message }`.
+ */
+export function parseCsvTable(table, mapping, answers = {}) {
+  const records = listDataRecords(table, mapping.hasHeader);
+  if (records.length === 0) {
+    return createFileFailure('This file has a header but no rows below it.');
+  }
+  const { readers, questions } = createFieldReaders(mapping, {
+    records,
+    answers,
+    delimiter: table.delimiter,
+  });
+  const result = { rows: [], errors: [], warnings: [], questions };
+  const columnCount = mapping.columns.length;
+
+  records.forEach(record => {
+    const { lineNumber, cells } = record;
+    function addWarning(message) {
+      if (message) {
+        result.warnings.push({
+          lineNumber,
+          name: readers.name(cells),
+          message,
+        });
+      }
+    }
+    const { row, name, error } = parseRow(record, {
+      readers,
+      columnCount,
+      addWarning,
+    });
+    if (row) {
+      result.rows.push(row);
+    } else {
+      result.errors.push({ lineNumber, name, message: error });
+    }
+  });
+  return result;
+}
+
+/**
+ * Parses a CSV file with the suggested column mapping; see `parseCsvTable`. A
+ * file that is rejected as a whole gives no rows and one error.
+ */
+export function parseInventoryCsv(bytes, { hasHeader, answers } = {}) {
+  try {
+    const table = readCsvTable(decodeFile(bytes));
+    return parseCsvTable(table, suggestMapping(table, hasHeader), answers);
+  } catch (error) {
+    if (error instanceof ImportFileError) {
+      return createFileFailure(error.details.userMessage);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,89 @@
+import { parseDrawerAddress } from '../plan/location-keys.js';
+import { parseBarcode } from './barcode-value.js';
+import { isNumeric } from './cell-text.js';
+import { listReadings } from './column-parser.js';
+import { DATE_FORMAT } from './date-format.js';
+import { NATIVE_HEADERS } from './native-format.js';
+import { QUANTITY_FORMAT } from './quantity-format.js';
+
+const BASIC_FIELD_NAMES = Object.keys(NATIVE_HEADERS).slice(0, 8);
+
+function isQuantity(text) {
+  return listReadings(QUANTITY_FORMAT, text).some(reading => !reading.error);
+}
+
+function isDate(text) {
+  return listReadings(DATE_FORMAT, text).length > 0;
+}
+
+function isWording(text) {
+  return !isNumeric(text) && !/^(https?:|true$|false$)/i.test(text);
+}
+
+const VALUE_PREDICATES = {
+  name: isWording,
+  brand: isWording,
+  categoryName: isWording,
+  organizerName: isWording,
+  quantity: isQuantity,
+  minQuantity: isQuantity,
+  expiresOn: isDate,
+};
+
+// Stricter than VALUE_PREDICATES, because no header supports the guess.
+const INFERENCE_PREDICATES = {
+  barcode: parseBarcode,
+  quantity: text => /^\W?[\d.,]+\W?( ?pcs)?$/i.test(text) && isQuantity(text),
+  expiresOn: text => /\d{4}/.test(text) && !isQuantity(text) && isDate(text),
+  drawerLabel: parseDrawerAddress,
+  name: isWording,
+};
+
+function hasMostly({ samples }, predicate) {
+  return samples.filter(text => predicate(text)).length * 2 > samples.length;
+}
+
+/** True when the column has values, and most of them suit `fieldName`. */
+export function fitsField(column, fieldName) {
+  return hasMostly(column, VALUE_PREDICATES[fieldName] ?? Boolean);
+}
+
+export function isRowCounter({ index, headerKey, samples }) {
+  return (
+    index === 0 &&
+    (samples.length > 2 || /^(index|line|row|number|no)$/.test(headerKey)) &&
+    samples.every((text, sampleIndex) => text === String(sampleIndex + 1))
+  );
+}
+
+function hasNativeOrder(columns) {
+  const quantityIndex = BASIC_FIELD_NAMES.indexOf('quantity');
+  return (
+    columns.length <= BASIC_FIELD_NAMES.length &&
+    columns.findIndex(column =>
+      hasMostly(column, INFERENCE_PREDICATES.quantity),
+    ) === quantityIndex
+  );
+}
+
+/** Returns a Map from column to field name, judging by the values alone. */
+export function inferFieldsFromValues(columns) {
+  if (columns.length === 1 || hasNativeOrder(columns)) {
+    return new Map(
+      columns.map(column => [column, BASIC_FIELD_NAMES[column.index]]),
+    );
+  }
+  const fieldNames = new Map();
+  for (const [fieldName, predicate] of Object.entries(INFERENCE_PREDICATES)) {
+    const match = columns.find(
+      column =>
+        !fieldNames.has(column) &&
+        !isRowCounter(column) &&
+        hasMostly(column, predicate),
+    );
+    if (match) {
+      fieldNames.set(match, fieldName);
+    }
+  }
+  return fieldNames;
+}

@@ -1,0 +1,64 @@
+import findKey from 'lodash/findKey.js';
+import { fitsField } from './column-content.js';
+import { findCustomPrefix } from './header-names.js';
+import { HEADER_RULES } from './header-rules.js';
+import { NATIVE_HEADERS } from './native-format.js';
+
+function findLayoutFieldName({ headerKey }) {
+  return findKey(
+    NATIVE_HEADERS,
+    (header, fieldName) =>
+      !HEADER_RULES[fieldName] && header === headerKey.replaceAll(' ', '_'),
+  );
+}
+
+/** The best rule needs no support from the values, so that bad ones are reported. */
+function listFieldColumns(fieldName, columns) {
+  const matchesByRule = HEADER_RULES[fieldName].map(({ pattern }) =>
+    columns.filter(({ headerKey }) => pattern.test(headerKey)),
+  );
+  const matches = matchesByRule.flat();
+  if (fieldName === 'notes') {
+    return matches;
+  }
+  const match =
+    matches.find(column => fitsField(column, fieldName)) ?? matchesByRule[0][0];
+  return match ? [match] : [];
+}
+
+/** Many parts lists name their items by part number alone. */
+function findNameSubstitute(columns, fieldNames) {
+  const findColumn = fieldName =>
+    columns.find(
+      column =>
+        fieldNames.get(column) === fieldName &&
+        fitsField(column, fieldName ?? 'name'),
+    );
+  return ['partNumber', undefined, 'notes'].map(findColumn).find(Boolean);
+}
+
+/** Returns a Map from column to field name, for the headers that a rule matches. */
+export function matchHeaders(allColumns) {
+  const columns = allColumns.filter(({ header }) => !findCustomPrefix(header));
+  const fieldNames = new Map(
+    columns
+      .map(column => [column, findLayoutFieldName(column)])
+      .filter(([, fieldName]) => fieldName),
+  );
+  for (const fieldName of Object.keys(HEADER_RULES)) {
+    const freeColumns = columns.filter(column => !fieldNames.has(column));
+    for (const column of listFieldColumns(fieldName, freeColumns)) {
+      fieldNames.set(column, fieldName);
+    }
+  }
+  const needsName =
+    fieldNames.size > 0 && ![...fieldNames.values()].includes('name');
+  const substitute = needsName && findNameSubstitute(columns, fieldNames);
+  return substitute ? fieldNames.set(substitute, 'name') : fieldNames;
+}
+
+export function isDescriptionColumn({ headerKey }) {
+  return HEADER_RULES.name.some(
+    ({ pattern, isDescription }) => isDescription && pattern.test(headerKey),
+  );
+}

@@ -1,0 +1,43 @@
+import { formatCount } from '#domain/text';
+
+export const MAX_FILE_SIZE_MB = 10;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
+export const MAX_ROW_COUNT = 50_000;
+
+/** Rejects a whole file. `getErrorMessage` returns its `userMessage`. */
+export class ImportFileError extends Error {
+  constructor(message, userMessage) {
+    super(message);
+    this.details = { userMessage };
+  }
+}
+
+export function checkFileSize(byteCount) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new ImportFileError(
+      `byteCount must be at most ${MAX_FILE_BYTE_COUNT}, received ${byteCount}`,
+      `This file is larger than ${MAX_FILE_SIZE_MB} MB. Split it into smaller files and import them one by one.`,
+    );
+  }
+}
+
+export function checkRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new ImportFileError(
+      `rowCount must be at most ${MAX_ROW_COUNT}, received ${rowCount}`,
+      `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}. Split it into smaller files and import them one by one.`,
+    );
+  }
+}
+
+export function decodeFile(bytes) {
+  checkFileSize(bytes.byteLength);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new ImportFileError(
+      `bytes must be UTF-8: ${error.message}`,
+      'This file can’t be read as text. Open it in your spreadsheet app, save it as “CSV UTF-8” and choose that file.',
+    );
+  }
+}

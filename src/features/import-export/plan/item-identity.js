@@ -1,0 +1,29 @@
+// Each function takes a parsed row or a stored item.
+
+import { normalizeName } from '#domain/text';
+import { PART_NUMBER_FIELD } from '../csv/native-format.js';
+
+/** A truncated name has its full text in the first line of the notes. */
+function getFullName({ name, notes }) {
+  const isTruncated =
+    notes !== null && name.endsWith('…') && notes.startsWith(name.slice(0, -1));
+  return isTruncated ? notes.split('\n', 1)[0] : name;
+}
+
+export function getNameKey(item) {
+  return normalizeName(getFullName(item));
+}
+
+export function getProductKey(item) {
+  return normalizeName(`${getFullName(item)} \0 ${item.brand ?? ''}`);
+}
+
+export function getPartNumberKey({ customFields }) {
+  const partNumber = customFields[PART_NUMBER_FIELD];
+  return partNumber ? `#${partNumber}`.toLowerCase() : null;
+}
+
+/** The barcode, or else the part number, or else ''. */
+export function getCodeKey(item) {
+  return item.barcode ?? getPartNumberKey(item) ?? '';
+}

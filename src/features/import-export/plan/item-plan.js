@@ -1,0 +1,132 @@
+// A planned item is `{ status, name, lineNumbers, fields, placements }`, with the
+// `itemId` of a stored item or the `sourceId` of a new one. A placement is
+// `{ drawerId, quantity, oldQuantity? }`, with the quantity after the import.
+
+import union from 'lodash/union.js';
+import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
+import { findPlacement } from '../../../store/selectors.js';
+
+const DETAIL_FIELD_NAMES = ['barcode', 'minQuantity', 'expiresOn', 'notes'];
+const ALL_FIELD_NAMES = ['name', 'brand', ...DETAIL_FIELD_NAMES];
+
+/** At the limit, the stored fields stay and the row's additional ones are dropped. */
+function mergeCustomFields(storedFields, row, { addWarning }) {
+  const customFields = storedFields
+    ? { ...storedFields, ...row.customFields }
+    : row.customFields;
+  const names = Object.keys(customFields);
+  if (names.length <= MAX_CUSTOM_FIELD_COUNT) {
+    return customFields;
+  }
+  addWarning(
+    row,
+    `An item holds ${MAX_CUSTOM_FIELD_COUNT} custom fields. The others are left out.`,
+  );
+  return Object.fromEntries(
+    union(Object.keys(storedFields ?? {}), names)
+      .slice(0, MAX_CUSTOM_FIELD_COUNT)
+      .map(name => [name, customFields[name]]),
+  );
+}
+
+/** @param context `{ getCategoryId, addWarning }` */
+export function planNewItem(group, sourceId, context) {
+  const { row, lineNumbers, placements } = group;
+  return {
+    status: 'new',
+    name: row.name,
+    sourceId,
+    lineNumbers,
+    placements,
+    fields: {
+      name: row.name,
+      brand: row.brand,
+      categoryId: row.categoryName && context.getCategoryId(row.categoryName),
+      barcode: row.barcode,
+      minQuantity: row.minQuantity,
+      expiresOn: row.expiresOn,
+      notes: row.notes,
+      customFields: mergeCustomFields(null, row, context),
+    },
+  };
+}
+
+/** A blank cell never erases a stored value. */
+function getChangedFields(row, { item, isIdMatch }, context) {
+  const fields = {};
+  for (const fieldName of isIdMatch ? ALL_FIELD_NAMES : DETAIL_FIELD_NAMES) {
+    if (row[fieldName] !== null && row[fieldName] !== item[fieldName]) {
+      fields[fieldName] = row[fieldName];
+    }
+  }
+  if (row.categoryName && row.categoryName !== item.category?.name) {
+    const categoryId = context.getCategoryId(row.categoryName);
+    if (categoryId !== item.categoryId) {
+      fields.categoryId = categoryId;
+    }
+  }
+  const customFields = mergeCustomFields(item.customFields, row, context);
+  if (
+    Object.keys(customFields).some(
+      name => customFields[name] !== item.customFields[name],
+    )
+  ) {
+    fields.customFields = customFields;
+  }
+  return fields;
+}
+
+/**
+ * A row without a location is about the item's total. It applies to the item's
+ * only drawer; with several drawers, what they do not hold is Unsorted.
+ */
+function getTargetPlacements({ placements, hasLocation }, item, quantityMode) {
+  if (hasLocation) {
+    return placements;
+  }
+  const [{ quantity }] = placements;
+  if (item.placements.length === 1) {
+    return [{ drawerId: item.placements[0].drawerId, quantity }];
+  }
+  const drawerQuantity =
+    item.totalQuantity - (findPlacement(item, null)?.quantity ?? 0);
+  return quantityMode === 'add'
+    ? placements
+    : [{ drawerId: null, quantity: quantity - drawerQuantity }];
+}
+
+function planPlacement({ drawerId, quantity }, item, quantityMode) {
+  // An empty Unsorted placement is hidden, which is not the same as missing.
+  const oldQuantity =
+    findPlacement(item, drawerId)?.quantity ??
+    (drawerId === null ? 0 : undefined);
+  const baseQuantity = quantityMode === 'add' ? (oldQuantity ?? 0) : 0;
+  return { drawerId, oldQuantity, quantity: baseQuantity + quantity };
+}
+
+export function isPlacementChanged({ quantity, oldQuantity }) {
+  return quantity !== oldQuantity;
+}
+
+/**
+ * @param match `{ item, isIdMatch }`. Only an id match can rename the item.
+ * @param context `{ quantityMode, getCategoryId, addWarning }`
+ */
+export function planStoredItem(group, match, context) {
+  const { item } = match;
+  const { quantityMode } = context;
+  const fields = getChangedFields(group.row, match, context);
+  const placements = getTargetPlacements(group, item, quantityMode).map(
+    placement => planPlacement(placement, item, quantityMode),
+  );
+  const isChanged =
+    Object.keys(fields).length > 0 || placements.some(isPlacementChanged);
+  return {
+    status: isChanged ? 'updated' : 'unchanged',
+    name: item.name,
+    itemId: item.id,
+    lineNumbers: group.lineNumbers,
+    placements,
+    fields,
+  };
+}

@@ -1,0 +1,88 @@
+// A reference is one distinct organizer or drawer, as the file writes it.
+// Thousands of rows share a few, so each is normalized and resolved once.
+
+import memoize from 'lodash/memoize.js';
+import {
+  MAX_DRAWER_LABEL_LENGTH,
+  MAX_ORGANIZER_NAME_LENGTH,
+} from '#domain/schemas';
+import { isPlaceholder } from '../csv/cell-text.js';
+import { truncateMiddle } from '../text-limits.js';
+import { getLocationKey, parseDrawerAddress } from './location-keys.js';
+
+function describeName(text) {
+  const name = truncateMiddle(text, MAX_ORGANIZER_NAME_LENGTH);
+  return { name, nameKey: getLocationKey(name) };
+}
+
+function describeLabel(text) {
+  const label = text && truncateMiddle(text, MAX_DRAWER_LABEL_LENGTH);
+  return {
+    label,
+    labelKey: label && getLocationKey(label),
+    labelCell: label && parseDrawerAddress(label),
+  };
+}
+
+function hasLocation({ organizerName, drawerLabel }) {
+  if (organizerName !== null && drawerLabel !== null) {
+    return true;
+  }
+  const text = organizerName ?? drawerLabel;
+  return text !== null && !isPlaceholder(text) && !/^unsorted$/i.test(text);
+}
+
+/**
+ * Returns `organizerReferences`, each `{ name, sourceId, layout?, drawerReferences }`,
+ * and `rowReferences`: the drawer reference of each row, or null without a location.
+ *
+ * @param defaultOrganizer `{ name, id? }` for rows that name only a drawer, or null.
+ */
+export function collectReferences({ rows, organizers = [] }, defaultOrganizer) {
+  const organizersByKey = new Map();
+  const getNameFields = memoize(describeName);
+  const getLabelFields = memoize(describeLabel);
+
+  function getOrganizerReference(text, sourceId = null) {
+    const { name, nameKey } = getNameFields(text);
+    const key = sourceId ? `${nameKey} ${sourceId}` : nameKey;
+    if (!organizersByKey.has(key)) {
+      organizersByKey.set(key, {
+        name,
+        nameKey,
+        sourceId,
+        drawerReferences: new Map(),
+      });
+    }
+    return organizersByKey.get(key);
+  }
+
+  function getDrawerReference(row) {
+    const { organizerName, drawerLabel, position } = row;
+    if (!hasLocation(row) || !(organizerName || defaultOrganizer)) {
+      return null;
+    }
+    const { drawerReferences } = organizerName
+      ? getOrganizerReference(organizerName, position?.organizerId)
+      : getOrganizerReference(defaultOrganizer.name, defaultOrganizer.id);
+    const key = position ? `${position.address} ${drawerLabel}` : drawerLabel;
+    if (!drawerReferences.has(key)) {
+      const { label, labelKey, labelCell } = getLabelFields(drawerLabel);
+      const positionCell = position && parseDrawerAddress(position.address);
+      drawerReferences.set(key, {
+        label,
+        labelKey,
+        labelCell,
+        position,
+        positionCell,
+      });
+    }
+    return drawerReferences.get(key);
+  }
+
+  for (const { id, name, ...layout } of organizers) {
+    getOrganizerReference(name, id).layout = layout;
+  }
+  const rowReferences = rows.map(getDrawerReference);
+  return { organizerReferences: [...organizersByKey.values()], rowReferences };
+}

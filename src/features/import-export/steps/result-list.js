@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../common/chip.js';
+import { formatNumber } from '../../../common/formatting.js';
+import { CardList } from '../../../common/list.js';
+import { Text } from '../../../common/text.js';
+import { createThemedStyles, RADIUS, SPACING } from '../../../common/theme.js';
+import { Touchable } from '../../../common/touchable.js';
+import { MessageRow, PlannedItemRow } from './result-rows.js';
+
+export function createWarningSection(warnings) {
+  return { label: 'To check', icon: 'information-outline', entries: warnings };
+}
+
+function hasEntries({ entries }) {
+  return entries.length > 0;
+}
+
+function CountTile({ section, isSelected, onPress }) {
+  const styles = useStyles();
+  const { label, entries, color = 'text' } = section;
+  const count = formatNumber(entries.length);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${label}: ${count}`}
+      aria-selected={isSelected}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+      onPress={onPress}
+    >
+      <Text variant="number" color={hasEntries(section) ? color : 'textMuted'}>
+        {count}
+      </Text>
+      <Text variant="label" color={isSelected ? 'text' : 'textMuted'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * Shows the count of each section and lists the selected one. A section is
+ * `{ label, entries, color? }`; an entry is a planned item or a message.
+ * `secondarySections` appear as chips, and only when they have entries.
+ */
+export function ResultList({
+  sections,
+  secondarySections,
+  format,
+  drawersById,
+  header,
+}) {
+  const styles = useStyles();
+  const [selectedLabel, setSelectedLabel] = useState(null);
+  const chipSections = secondarySections.filter(hasEntries);
+  const selectedSection =
+    [...sections, ...chipSections].find(
+      ({ label }) => label === selectedLabel,
+    ) ??
+    sections.find(hasEntries) ??
+    sections[0];
+  const getSelectionProps = section => ({
+    isSelected: section === selectedSection,
+    onPress: () => setSelectedLabel(section.label),
+  });
+
+  return (
+    <CardList
+      data={selectedSection.entries}
+      keyExtractor={(entry, index) => `${selectedSection.label} ${index}`}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <View role="tablist" style={styles.row}>
+            {sections.map(section => (
+              <CountTile
+                key={section.label}
+                section={section}
+                {...getSelectionProps(section)}
+              />
+            ))}
+          </View>
+          {chipSections.length > 0 && (
+            <View style={styles.row}>
+              {chipSections.map(section => (
+                <Chip
+                  key={section.label}
+                  icon={section.icon}
+                  label={`${section.label} ${formatNumber(section.entries.length)}`}
+                  {...getSelectionProps(section)}
+                />
+              ))}
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <Text color="textMuted" style={styles.emptyText}>
+          None in this file.
+        </Text>
+      }
+      renderRow={entry =>
+        entry.message ? (
+          <MessageRow entry={entry} format={format} />
+        ) : (
+          <PlannedItemRow
+            item={entry}
+            format={format}
+            drawersById={drawersById}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySurface,
+  },
+  emptyText: { padding: SPACING.xl, textAlign: 'center' },
+}));
