@@ -39,6 +39,19 @@ test.each([
   },
 );
 
+test('Info.plist registers every text font and the icon font', () => {
+  const expected = [
+    'fonts',
+    'node_modules/@react-native-vector-icons/material-design-icons/fonts',
+  ]
+    .flatMap(directory => readdirSync(directory))
+    .filter(name => name.endsWith('.ttf'));
+
+  expect(
+    listMatches(readSource('ios/Drawerdex/Info.plist'), /([\w-]+\.ttf)/g),
+  ).toEqual(expected);
+});
+
 test('the selectors exported to React Native are those of the Swift modules', () => {
   const swiftSource =
     readSource('ios/Drawerdex/PrivacyScreen.swift') +
