@@ -12,6 +12,14 @@ const parseDate = value => (value ? parseISO(value) : startOfToday());
 const formatDate = date => lightFormat(date, 'yyyy-MM-dd');
 
 function InlineCalendar({ value, onChange, colorScheme, accentColor }) {
+  // UIDatePicker always has a selection and reports no tap on it, so today
+  // becomes the value as soon as the calendar shows it as selected.
+  const reportInitialDate = useEffectEvent(() => {
+    if (!value) {
+      onChange(formatDate(startOfToday()));
+    }
+  });
+  useEffect(() => reportInitialDate(), []);
   return (
     <DateTimePicker
       mode="date"

@@ -5,20 +5,30 @@ import { DatePicker } from '../../../src/services/date-picker.js';
 
 const onChange = jest.fn();
 
+afterEach(() => jest.useRealTimers());
+
 test('shows the value at local midnight on iOS', async () => {
   await render(<DatePicker value="2027-03-01" />);
 
   expect(screen.root.props.date).toBe(new Date(2027, 2, 1).getTime());
 });
 
-test('reports the local date of a selection on iOS', async () => {
+test('reports today when it opens without a value on iOS', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 5) });
+
   await render(<DatePicker value={null} onChange={onChange} />);
+
+  expect(onChange.mock.calls).toEqual([['2027-03-05']]);
+});
+
+test('reports the local date of a selection on iOS', async () => {
+  await render(<DatePicker value="2027-03-01" onChange={onChange} />);
 
   await fireEvent(screen.root, 'change', {
     nativeEvent: { timestamp: new Date(2027, 2, 31, 23, 59).getTime() },
   });
 
-  expect(onChange).toHaveBeenCalledWith('2027-03-31');
+  expect(onChange.mock.calls).toEqual([['2027-03-31']]);
 });
 
 describe('on Android', () => {
