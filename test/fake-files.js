@@ -64,7 +64,7 @@ export function createFakeFiles() {
       readBase64: jest.fn(async uri =>
         Buffer.from(readFile(uri)).toString('base64'),
       ),
-      upload: jest.fn(async () => ({ status: 200, body: '' })),
+      upload: jest.fn(async () => ({ status: 200 })),
     },
     createFile,
     setDownload: (url, bytes) => bytesByUrl.set(url, bytes),

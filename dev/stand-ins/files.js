@@ -28,8 +28,8 @@ function openDirectory(userId) {
     writeBytes: (name, bytes) => writeBlob(name, new Blob([bytes])),
     copyFile: async (name, sourceUri) =>
       writeBlob(name, await readBlob(sourceUri)),
-    async download(name, { url, headers, signal }) {
-      const response = await fetch(url, { headers, signal });
+    async download(name, { url, headers }) {
+      const response = await fetch(url, { headers });
       const { status } = response;
       const uri =
         status === 200 ? await writeBlob(name, await response.blob()) : null;
@@ -44,10 +44,10 @@ export const files = {
   openDirectory: memoize(openDirectory),
   readBytes,
   readBase64: async uri => fromByteArray(await readBytes(uri)),
-  async upload(uri, { url, method = 'PUT', headers, onProgress, signal }) {
+  async upload(uri, { url, headers, onProgress }) {
     const body = await readBlob(uri);
-    const response = await fetch(url, { method, headers, body, signal });
+    const response = await fetch(url, { method: 'PUT', headers, body });
     onProgress?.(1);
-    return { status: response.status, body: await response.text() };
+    return { status: response.status };
   },
 };

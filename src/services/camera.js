@@ -68,7 +68,7 @@ function PhotoCamera({ ref, ...cameraProps }) {
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const { filePath } = await output.capturePhotoToFile({}, {});
-      const path = await moveToTemporaryDirectory(filePath, 'jpg');
+      const path = await moveToTemporaryDirectory(filePath);
       return { uri: convertPathToUri(path) };
     },
   }));

@@ -49,8 +49,9 @@ export async function createTemporaryPath(fileName) {
 }
 
 /** Moves a library's output into the directory that sign-out erases; returns the new path. */
-export async function moveToTemporaryDirectory(sourcePath, extension) {
-  const path = await createTemporaryPath(`${createUuid()}.${extension}`);
+export async function moveToTemporaryDirectory(sourcePath) {
+  const fileName = sourcePath.split('/').at(-1);
+  const path = await createTemporaryPath(`${createUuid()}-${fileName}`);
   await fs.mv(sourcePath, path);
   return path;
 }

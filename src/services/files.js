@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 import {
@@ -15,24 +16,19 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 const PARTIAL_SUFFIX = '.partial';
 
 // The library's own timeout does not apply to a stalled download on Android.
-async function waitForTransfer(task, signal) {
-  const cancelTask = () => task.cancel();
-  const timer = setTimeout(
-    cancelTask,
-    signal?.aborted ? 0 : TRANSFER_TIMEOUT_MS,
-  );
-  signal?.addEventListener('abort', cancelTask);
+async function waitForTransfer(task) {
+  const timer = setTimeout(() => task.cancel(), TRANSFER_TIMEOUT_MS);
   try {
     return await task;
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', cancelTask);
   }
 }
 
 function openDirectory(userId) {
   const directory = `${fs.dirs.DocumentDir}/users/${userId}`;
   const getPath = name => `${directory}/${name}`;
+  const activeDownloads = new Set();
 
   // A file gets its name only when complete, so findUri never returns a truncated one.
   async function createPartialPath() {
@@ -67,44 +63,45 @@ function openDirectory(userId) {
       await fs.cp(convertUriToPath(sourceUri), path);
       return commitFile(path, name);
     },
-    async download(name, { url, headers, signal }) {
+    async download(name, { url, headers }) {
       const path = await createPartialPath();
+      const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+      activeDownloads.add(task);
       try {
-        const task = BlobUtil.config({ path }).fetch('GET', url, headers);
-        const { status } = (await waitForTransfer(task, signal)).info();
+        const { status } = (await waitForTransfer(task)).info();
         return {
           status,
           uri: status === 200 ? await commitFile(path, name) : null,
         };
       } finally {
+        activeDownloads.delete(task);
         await removePath(path);
       }
     },
     remove: name => removePath(getPath(name)),
     async erase() {
+      // A response that arrived later would create the directory again.
+      activeDownloads.forEach(task => task.cancel());
       await removePath(directory);
-      // It holds the user's imports, exports, label sheets and camera shots.
+      // It holds the user's imports, exports, label sheets and source images.
       await removePath(getTemporaryDirectory());
     },
   };
 }
 
-async function upload(
-  uri,
-  { url, method = 'PUT', headers, onProgress, signal },
-) {
+async function upload(uri, { url, headers, onProgress }) {
   const body = BlobUtil.wrap(convertUriToPath(uri));
   const task = BlobUtil.config({})
-    .fetch(method, url, headers, body)
+    .fetch('PUT', url, headers, body)
     .uploadProgress((sentByteCount, totalByteCount) =>
       onProgress?.(sentByteCount / totalByteCount),
     );
-  const response = await waitForTransfer(task, signal);
-  return { status: response.info().status, body: await response.text() };
+  const response = await waitForTransfer(task);
+  return { status: response.info().status };
 }
 
 export const files = {
-  openDirectory,
+  openDirectory: memoize(openDirectory),
   readBytes: uri => readFile(convertUriToPath(uri)),
   readBase64: uri => fs.readFile(convertUriToPath(uri), 'base64'),
   upload,

@@ -25,6 +25,12 @@ const DOCUMENT_TYPES = {
   ],
 };
 
+// The library copies each image, with its GPS tags, to a directory of its own.
+async function moveImageCopy({ uri }) {
+  const path = await moveToTemporaryDirectory(convertUriToPath(uri));
+  return { uri: convertPathToUri(path) };
+}
+
 export const imagePicker = {
   async pickImages({ limit = 1 } = {}) {
     const {
@@ -40,7 +46,7 @@ export const imagePicker = {
       );
     }
     // The picker of older Android versions ignores selectionLimit.
-    return assets.slice(0, limit).map(({ uri }) => ({ uri }));
+    return Promise.all(assets.slice(0, limit).map(moveImageCopy));
   },
 };
 
@@ -74,7 +80,6 @@ export const documentPicker = {
     }
     const path = await moveToTemporaryDirectory(
       convertUriToPath(copy.localUri),
-      'txt',
     );
     const { size } = await BlobUtil.fs.stat(path);
     return { name: file.name ?? 'Untitled', size, uri: convertPathToUri(path) };

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { nativeModules } from '../../../test/native-modules.js';
 import { biometrics } from '../../../src/services/biometrics.js';
@@ -15,6 +15,8 @@ const {
   RNShare,
 } = nativeModules;
 const bytes = Buffer.from('content');
+const createLibraryFile = name =>
+  files.openDirectory('library').writeBytes(name, bytes);
 
 describe('imagePicker', () => {
   function closePicker(response) {
@@ -23,12 +25,27 @@ describe('imagePicker', () => {
   }
 
   test('returns at most `limit` images', async () => {
+    const uri = await createLibraryFile('a.jpg');
     const request = imagePicker.pickImages({ limit: 1 });
-    closePicker({
-      assets: [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }],
-    });
+    closePicker({ assets: [{ uri }, { uri: 'file:///b.jpg' }] });
 
-    expect(await request).toEqual([{ uri: 'file:///a.jpg' }]);
+    const images = await request;
+
+    expect(images.map(image => readFileSync(fileURLToPath(image.uri)))).toEqual(
+      [bytes],
+    );
+  });
+
+  test('leaves no copy of an image after the user’s files are erased', async () => {
+    const uri = await createLibraryFile('a.jpg');
+    const request = imagePicker.pickImages();
+    closePicker({ assets: [{ uri }] });
+    const [image] = await request;
+
+    await files.openDirectory('user').erase();
+
+    expect(existsSync(fileURLToPath(uri))).toBe(false);
+    expect(existsSync(fileURLToPath(image.uri))).toBe(false);
   });
 
   test('returns no image when cancelled', async () => {
@@ -57,9 +74,7 @@ describe('documentPicker', () => {
   });
 
   test('returns a local copy and its size for a content URI', async () => {
-    const localUri = await files
-      .openDirectory('user')
-      .writeBytes('document', bytes);
+    const localUri = await createLibraryFile('document');
     RNDocumentPicker.keepLocalCopy.mockResolvedValue([
       { status: 'success', localUri },
     ]);
