@@ -13,6 +13,9 @@ import { findProduct } from '#domain/products';
  *   observedAt       when the store reported the state
  */
 
+// A renewal notification can be late: Apple's third retry comes after 37 hours.
+const RENEWAL_MARGIN_MS = 2 * 24 * 60 * 60 * 1000;
+
 /** Receipts can be replayed, and notifications arrive in any order. */
 export function isOutdated(subscription, stored) {
   if (!stored) {
@@ -39,18 +42,24 @@ function getAccessExpiry({
   return isRevoked || isReplaced ? 0 : Math.max(expiresAt, graceExpiresAt);
 }
 
+function createEntitlement(subscription) {
+  const { productId, source, storeId, willRenew = true } = subscription;
+  const accessExpiry = getAccessExpiry(subscription);
+  return {
+    plan: findProduct(productId).plan,
+    source,
+    productId,
+    storeId,
+    renewsAt: willRenew ? accessExpiry : null,
+    expiresAt: willRenew ? accessExpiry + RENEWAL_MARGIN_MS : accessExpiry,
+  };
+}
+
 /** Returns the entitlement of the highest active subscription, or null. */
 export function computeEntitlement(subscriptions, now) {
   const entitlements = subscriptions
     .filter(subscription => getAccessExpiry(subscription) > now)
-    .map(subscription => ({
-      plan: findProduct(subscription.productId).plan,
-      source: subscription.source,
-      expiresAt: getAccessExpiry(subscription),
-      productId: subscription.productId,
-      storeId: subscription.storeId,
-      willRenew: subscription.willRenew ?? true,
-    }));
+    .map(createEntitlement);
   const [highest] = orderBy(
     entitlements,
     [({ plan }) => PLAN_IDS.indexOf(plan), 'expiresAt'],

@@ -20,7 +20,7 @@ export function CurrentPlan({ plan, subscription }) {
         <Row
           icon="star-circle-outline"
           title={`You’re on ${PLAN_NAMES[plan]}`}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={details.filter(Boolean).join('\n')}
         />
       </Card>
       {organizerCount > organizerLimit && (

@@ -29,13 +29,14 @@ export function listBenefits(plan, offer) {
     : benefits;
 }
 
-export function describeSubscription({ source, expiresAt, willRenew }) {
+export function describeSubscription({ source, expiresAt, renewsAt }) {
   if (source === 'family') {
     return 'Shared with you by your family';
   }
-  return (
-    expiresAt && `${willRenew ? 'Renews' : 'Ends'} ${formatDate(expiresAt)}`
-  );
+  if (renewsAt) {
+    return `Renews ${formatDate(renewsAt)}`;
+  }
+  return expiresAt && `Ends ${formatDate(expiresAt)}`;
 }
 
 export function describeRenewalTerms(storeId) {

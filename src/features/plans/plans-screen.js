@@ -87,10 +87,18 @@ export function PlansScreen() {
     queryFn: () => billing.getOffers(),
   });
   const billingRequest = useBillingRequest(subscription);
-  const { banner, isBuying, isRestoring } = billingRequest;
+  const { banner, dismissBanner, isBuying, isRestoring } = billingRequest;
   const offers = offersQuery.data ?? [];
-  const manageSubscription = () =>
+
+  function selectPlan(plan) {
+    dismissBanner();
+    setSelectedPlan(plan);
+  }
+
+  function manageSubscription() {
+    dismissBanner();
     billing.openSubscriptionSettings().catch(showOpenFailure);
+  }
 
   const footer = (
     <>
@@ -117,7 +125,7 @@ export function PlansScreen() {
           offer={findOffer(offers, plan, period)}
           isCurrent={plan === currentPlan}
           isSelected={plan === selectedPlan}
-          onPress={() => setSelectedPlan(plan)}
+          onPress={() => selectPlan(plan)}
         />
       ))}
       <Text variant="detail" color="textMuted">

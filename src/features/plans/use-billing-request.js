@@ -57,6 +57,7 @@ export function useBillingRequest(subscription) {
   const services = useServices();
   const {
     mutate,
+    reset,
     data: outcome,
     error,
     variables,
@@ -74,6 +75,12 @@ export function useBillingRequest(subscription) {
   return {
     buyProduct: productId => mutate({ productId }),
     restoreSubscription: () => mutate({}),
+    dismissBanner() {
+      // Resetting a pending request would discard its outcome.
+      if (!isPending) {
+        reset();
+      }
+    },
     isBuying: isPending && Boolean(variables.productId),
     isRestoring: isPending && !variables.productId,
     banner: error

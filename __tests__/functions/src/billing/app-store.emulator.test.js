@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getActivePlan } from '#domain/plans';
 import { createAppStore } from '../../../../functions/src/billing/app-store.js';
 import { deleteBillingData } from '../../../../functions/src/billing/billing-accounts.js';
 import { createBillingFunctions } from '../../../../functions/src/billing/functions.js';
@@ -79,15 +80,30 @@ function sendNotification(transactionFields, renewalFields) {
 
 describe('a receipt', () => {
   test.each(['Production', 'Sandbox'])(
-    'from %s grants its plan until it expires',
+    'from %s grants its plan',
     async environment => {
       await customer.verifyPurchase(createReceipt({ environment }));
 
       expect(await customer.readEntitlement()).toMatchObject({
         plan: 'pro',
         source: 'purchase',
-        expiresAt: NOW + DAY_MS,
+        renewsAt: NOW + DAY_MS,
       });
+    },
+  );
+
+  test.each([
+    [1.9, 'pro'],
+    [2, 'free'],
+  ])(
+    'whose renewal is %d days overdue gives the plan %s',
+    async (dayCount, expected) => {
+      await customer.verifyPurchase(createReceipt());
+      const now = transaction.expiresDate + dayCount * DAY_MS;
+
+      expect(getActivePlan(await customer.readEntitlement(), now)).toBe(
+        expected,
+      );
     },
   );
 
@@ -239,7 +255,7 @@ describe('a notification', () => {
     await sendNotification(renewal);
 
     expect(await customer.readEntitlement()).toMatchObject({
-      expiresAt: renewal.expiresDate,
+      renewsAt: renewal.expiresDate,
     });
   });
 
@@ -248,7 +264,8 @@ describe('a notification', () => {
 
     expect(await customer.readEntitlement()).toMatchObject({
       plan: 'pro',
-      willRenew: false,
+      renewsAt: null,
+      expiresAt: transaction.expiresDate,
     });
   });
 
@@ -264,7 +281,7 @@ describe('a notification', () => {
     );
 
     expect(await customer.readEntitlement()).toMatchObject({
-      expiresAt: NOW + 16 * DAY_MS,
+      renewsAt: NOW + 16 * DAY_MS,
     });
   });
 

@@ -101,7 +101,7 @@ describe('a purchase token', () => {
   });
 
   test.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])(
-    'in the state %s grants its plan until it expires',
+    'in the state %s grants its plan',
     async state => {
       setPlayState(state);
 
@@ -110,7 +110,7 @@ describe('a purchase token', () => {
       expect(await customer.readEntitlement()).toMatchObject({
         plan: 'pro',
         source: 'purchase',
-        expiresAt: Date.UTC(2099, 0, 1, 0, 0, 0, 123),
+        renewsAt: Date.UTC(2099, 0, 1, 0, 0, 0, 123),
       });
     },
   );

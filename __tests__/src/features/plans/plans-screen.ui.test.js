@@ -31,7 +31,7 @@ function createEntitlement(productId, fields) {
     source: 'purchase',
     storeId: 'app-store',
     expiresAt: new Date(2099, 2, 31).getTime(),
-    willRenew: true,
+    renewsAt: new Date(2099, 2, 29).getTime(),
     ...fields,
   };
 }
@@ -134,6 +134,18 @@ describe('a purchase', () => {
     });
   });
 
+  test('is no longer announced once another plan is selected', async () => {
+    const { pressButton } = await renderPlans();
+    await pressButton(/Get Standard/);
+    await expectText(/Your new plan is active/);
+
+    await fireEvent.press(screen.getByRole('radio', { name: /Pro/ }));
+
+    await waitFor(() =>
+      expect(screen.queryByText(/Your new plan is active/)).toBeNull(),
+    );
+  });
+
   test('that was cancelled says that nothing was charged', async () => {
     const { billing, pressButton } = await renderPlans();
     billing.purchasePlan.mockResolvedValue({ status: 'cancelled' });
@@ -215,9 +227,15 @@ describe('restoring', () => {
 });
 
 describe('the current plan', () => {
+  test('shows its renewal date', async () => {
+    await renderPlans({ entitlement: createEntitlement(PRO_MONTHLY) });
+
+    await expectText(/Renews Mar 29, 2099/);
+  });
+
   test('shows its end date after a cancellation', async () => {
     await renderPlans({
-      entitlement: createEntitlement(PRO_MONTHLY, { willRenew: false }),
+      entitlement: createEntitlement(PRO_MONTHLY, { renewsAt: null }),
     });
 
     await expectText(/Ends Mar 31, 2099/);
