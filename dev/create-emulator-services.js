@@ -6,22 +6,18 @@ import {
   createFirebaseServices,
 } from '../src/services/firebase/create-firebase-services.js';
 import { createTokenPersistence } from '../src/services/firebase/token-persistence.js';
-import {
-  AUTH_URL,
-  FIREBASE_CONFIG,
-  FUNCTIONS_URL,
-  HOST,
-  PORTS,
-} from './config.js';
+import { FIREBASE_CONFIG, HOST, PORTS, PROJECT_ID } from './config.js';
 
-/** Creates the app's real Firebase services, connected to the emulators. */
-export function createEmulatorServices(openStorage) {
+/** Creates the app's real Firebase services, connected to the emulators at `host`. */
+export function createEmulatorServices(openStorage, host = HOST) {
+  const authUrl = `http://${host}:${PORTS.auth}`;
+  const functionsUrl = `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
   const clients = createFirebaseClients({
     firebaseConfig: FIREBASE_CONFIG,
     persistence: createTokenPersistence(openStorage('tokens')),
   });
-  connectAuthEmulator(clients.auth, AUTH_URL, { disableWarnings: true });
-  connectFirestoreEmulator(clients.firestore, HOST, PORTS.firestore);
-  connectLiteFirestoreEmulator(clients.liteFirestore, HOST, PORTS.firestore);
-  return createFirebaseServices(clients, FUNCTIONS_URL);
+  connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
+  connectFirestoreEmulator(clients.firestore, host, PORTS.firestore);
+  connectLiteFirestoreEmulator(clients.liteFirestore, host, PORTS.firestore);
+  return createFirebaseServices(clients, functionsUrl);
 }
