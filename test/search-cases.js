@@ -106,6 +106,10 @@ export const SEARCH_CASES = {
     ['3in1 oil', '3-in-1 oil'],
     ['cable-tie', 'Cable ties'],
     ['x-acto', 'Xacto blades'],
+    ['hotgluegun', 'Hot glue gun', 'Hot glue sticks'],
+    ['heatsetinsert m5', 'M5 heat set inserts', 'M6 heat set inserts'],
+    ['m7rivet', 'Rivet nut M7', 'Rivet nut M9'],
+    ['9v2a', 'Adapter 9V 2A', 'Adapter 9V 1A'],
   ],
   dimension: [
     ['m4 x 16', 'M4x16 button', 'M4x160 rod', 'M16x4 shim'],
@@ -143,6 +147,12 @@ export const SEARCH_CASES = {
     ['32gb', 'SD card 32 GB', 'SD card 132 GB'],
     ['gb 64', 'Stick 64GB'],
     ['2.54', 'Header 2.54mm', 'Header 1.27mm'],
+    ['18 gauge brad', 'Brad nails 18ga', 'Brad nails 16ga'],
+    ['23ga', 'Pin nails 23 gauge', 'Pin nails 21 gauge'],
+    ['4 ounce flux', 'Flux 4oz', 'Flux 14oz'],
+    ['p120', 'Sandpaper 120 grit', 'Sandpaper P240'],
+    ['240 grit', 'Sandpaper P240', 'Sandpaper 120 grit'],
+    ['2 by 4', 'Stud 2" x 4"', 'Stud 2" x 6"'],
   ],
   value: [
     ['2k2', 'Resistor 2.2 kΩ', 'Resistor 22 kΩ'],
@@ -182,6 +192,9 @@ export const SEARCH_CASES = {
     ['b50k', 'Pot B50K', 'Pot B500K'],
     ['50k pot', 'Pot B50K', 'Pot B500K'],
     ['8K2 Ω', 'Res 8200 ohm', 'Res 820 ohm'],
+    ['33k-ohm', 'Pot 33kΩ', 'Pot 330kΩ'],
+    ['33 kilohm', 'Pot 33kΩ', 'Pot 330kΩ'],
+    ['680 micro farad', 'Elko 680µF', 'Elko 68µF'],
   ],
   fraction: [
     ['½ inch', 'Socket 1/2"', 'Socket 1-1/2"', 'Socket 1/4"'],
@@ -211,6 +224,10 @@ export const SEARCH_CASES = {
     ['no 12 screw', 'Screw #12', 'Screw #14'],
     ['7/8-inch', 'Spade 7/8"'],
     ['4-40', 'Nut #4-40', 'Nut #4-48'],
+    ['half inch socket', 'Socket 1/2"', 'Socket 1/4"'],
+    ['three quarter inch pipe', 'Pipe 3/4 in', 'Pipe 1 3/4 in'],
+    ['3/16th rivet', 'Rivet 3/16"', 'Rivet 13/16"'],
+    ['no.14 screw', 'Screw #14', 'Screw #12'],
   ],
   'part number': [
     ['4148', '1N4148 signal'],
@@ -239,5 +256,8 @@ export const SEARCH_CASES = {
     ['18650', 'INR18650-25R'],
     ['tl072', 'TL 072 CP', 'TL 074 CP'],
     ['ne555n', 'NE555 chip'],
+    ['x7r', 'MLCC 50V X7R 0805', 'MLCC 50V X5R 0805'],
+    ['x5r 1206', 'MLCC 1206 X5R', 'MLCC 50V X5R 0805'],
+    ['x2 suppressor', 'Suppressor 275V X2', 'Suppressor 275V Y2'],
   ],
 };

@@ -1,7 +1,6 @@
-import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CardCell } from '../../common/card.js';
-import { List } from '../../common/list.js';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../common/card.js';
+import { CardList } from '../../common/list.js';
 import { OptionRow } from '../../common/row.js';
 import { Sheet } from '../../common/sheet.js';
 import { SPACING } from '../../common/theme.js';
@@ -13,32 +12,27 @@ const MAX_UNVIRTUALIZED_OPTION_COUNT = 12;
 export function FilterSheet({ title, options, selectedValue, onClose }) {
   const isVirtualized = options.length > MAX_UNVIRTUALIZED_OPTION_COUNT;
 
-  function renderOption(option, index) {
+  function renderOption(option) {
     return (
-      <CardCell isFirst={index === 0} isLast={index === options.length - 1}>
-        <OptionRow
-          title={option.label}
-          isSelected={option.value === selectedValue}
-          onPress={() => onClose(option)}
-        />
-      </CardCell>
+      <OptionRow
+        key={option.value}
+        title={option.label}
+        isSelected={option.value === selectedValue}
+        onPress={() => onClose(option)}
+      />
     );
   }
 
   return (
     <Sheet title={title} isScrollable={!isVirtualized} onClose={onClose}>
       {isVirtualized ? (
-        <List
+        <CardList
           data={options}
           contentContainerStyle={styles.list}
-          renderItem={({ item, index }) => renderOption(item, index)}
+          renderRow={renderOption}
         />
       ) : (
-        <View>
-          {options.map((option, index) => (
-            <Fragment key={index}>{renderOption(option, index)}</Fragment>
-          ))}
-        </View>
+        <Card>{options.map(renderOption)}</Card>
       )}
     </Sheet>
   );

@@ -2,8 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { formatCount } from '#domain/text';
 import { Button } from '../../common/button.js';
-import { CardCell } from '../../common/card.js';
-import { List } from '../../common/list.js';
+import { CardList } from '../../common/list.js';
 import { SectionCaption } from '../../common/section-caption.js';
 import { SPACING } from '../../common/theme.js';
 import { createRangeFinder } from '../../store/search/match-ranges.js';
@@ -19,7 +18,7 @@ export function ResultList({ search, photoSearchAction, onOpen }) {
   }, [query, filters]);
 
   return (
-    <List
+    <CardList
       ref={listRef}
       data={itemIds}
       keyExtractor={itemId => itemId}
@@ -33,15 +32,13 @@ export function ResultList({ search, photoSearchAction, onOpen }) {
           style={styles.caption}
         />
       }
-      renderItem={({ item: itemId, index }) => (
-        <CardCell isFirst={index === 0} isLast={index === itemIds.length - 1}>
-          <ResultRow
-            itemId={itemId}
-            organizerId={filters.organizerId}
-            findMatchRanges={findMatchRanges}
-            onOpen={onOpen}
-          />
-        </CardCell>
+      renderRow={itemId => (
+        <ResultRow
+          itemId={itemId}
+          organizerId={filters.organizerId}
+          findMatchRanges={findMatchRanges}
+          onOpen={onOpen}
+        />
       )}
       ListFooterComponent={
         photoSearchAction && (

@@ -74,7 +74,12 @@ export function listIndexedValues(tokens, index) {
   const quantities = inferUnits(tokens, index).map(unit =>
     formatQuantity(measure.value, unit),
   );
-  return [number, `#${number}`, ...quantities];
+  // A screw gauge is often written without its sign: 8 × 1-1/4.
+  const canBeGauge =
+    Number.isInteger(measure.value) && !measure.followsTimesSign;
+  return canBeGauge
+    ? [number, `#${number}`, ...quantities]
+    : [number, ...quantities];
 }
 
 /** True when `measure` can be the length of a screw whose thread precedes it. */

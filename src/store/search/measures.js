@@ -23,7 +23,7 @@ const DECIMAL_PATTERN =
 // A unit's letters end with the word, before AC or DC (12VDC), or before a times sign
 // (6mmx3). Without the exception, "10 max" would be 10 mA times something.
 const UNIT_PATTERN =
-  /(-| *)(?!max)(''|["'%]|[a-zΩ]+?(?: +(?:ohms?|Ω))?(?=[ad]c\b|x\d|x?(?![a-zΩ\dÀ-ž])))/iy;
+  /(-| *)(?!max)(''|["'%]|[a-zΩ]+?(?:[ -]+(?:ohms?|Ω|farads?))?(?=[ad]c\b|x\d|x?(?![a-zΩ\dÀ-ž])))/iy;
 const BOUNDARY_PATTERN = /x(?!\p{L})|(?![\p{L}\d])/iuy;
 
 const DIAMETER_UNITS = [...findUnits('mm'), ...findUnits('in')];
@@ -31,6 +31,10 @@ const DIAMETER_UNITS = [...findUnits('mm'), ...findUnits('in')];
 export function matchAt(pattern, text, index) {
   pattern.lastIndex = index;
   return pattern.exec(text);
+}
+
+function parseInteger(match) {
+  return { notation: 'decimal', value: Number(match[0]), numberText: match[0] };
 }
 
 function parseDecimal(text) {
@@ -71,7 +75,7 @@ function parseRkmCode([, whole, prefix, decimals, symbol = '']) {
 
 // In order of precedence. Plain integers are first only because they are the most common.
 const NUMBER_FORMATS = [
-  { pattern: PLAIN_INTEGER_PATTERN, parse: match => parseDecimal(match[0]) },
+  { pattern: PLAIN_INTEGER_PATTERN, parse: parseInteger },
   { pattern: THREAD_PATTERN, parse: parseThread },
   { pattern: GAUGE_PATTERN, parse: parseGauge },
   { pattern: RKM_PATTERN, parse: parseRkmCode },
@@ -108,7 +112,7 @@ function readUnit(text, index) {
 function createMeasure(number, text, start, numberEnd) {
   const { notation, value, numberText } = number;
   const acceptsUnit = notation === 'decimal' || notation === 'fraction';
-  const isDiameter = text[start - 1] === '⌀';
+  const isDiameter = text.charAt(start - 1) === '⌀';
   const unit = acceptsUnit ? readUnit(text, numberEnd) : null;
   return {
     type: 'measure',

@@ -3,6 +3,8 @@ import {
   completeTrailingUnit,
   removePackageSuffix,
   removeStopWords,
+  replaceSpelledSizes,
+  splitJoinedTerms,
 } from './query-rewrites.js';
 import {
   matchDimension,
@@ -78,7 +80,7 @@ function planIncompleteToken(vocabulary, query) {
 /** Returns a planner for the query as `rewriteQuery` changes it, if it does. */
 function createRewritePlanner(rewriteQuery) {
   return (vocabulary, query) => {
-    const rewrittenQuery = rewriteQuery(query);
+    const rewrittenQuery = rewriteQuery(query, vocabulary);
     return rewrittenQuery === query
       ? []
       : planCompleteQuery(vocabulary, rewrittenQuery);
@@ -95,5 +97,7 @@ export const QUERY_PLANNERS = [
   planIncompleteToken,
   createRewritePlanner(completeTrailingUnit),
   createRewritePlanner(removeStopWords),
+  createRewritePlanner(replaceSpelledSizes),
   createRewritePlanner(removePackageSuffix),
+  createRewritePlanner(splitJoinedTerms),
 ];

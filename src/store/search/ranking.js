@@ -6,7 +6,7 @@ import { getPostings } from './vocabulary.js';
 const SCORE_MULTIPLIER = 1000;
 
 function scoreClause(index, matches) {
-  const scoresBySlot = new Uint8Array(index.slotCount);
+  const scoresBySlot = new Uint8Array(index.entriesBySlot.length);
   matches.forEach(({ type, text, quality }) => {
     const postings = getPostings(index.vocabulary, type, text);
     scorePostings(postings, quality, scoresBySlot);
@@ -24,41 +24,40 @@ function getPenalty(entry, queryInitial) {
   return 2 * entry.specificity + (entry.initial === queryInitial ? 0 : 1);
 }
 
-// A bucket sort: a one-letter query matches thousands of entries but has few distinct ranks.
-function sortByRank(entries, getRank) {
-  const entriesByRank = new Map();
-  entries.forEach(entry => {
-    const rank = getRank(entry);
-    const bucket = entriesByRank.get(rank);
+// A bucket sort: a one-letter query matches thousands of documents but has few distinct ranks.
+function sortByRank(slots, getRank) {
+  const slotsByRank = new Map();
+  slots.forEach(slot => {
+    const rank = getRank(slot);
+    const bucket = slotsByRank.get(rank);
     if (bucket) {
-      bucket.push(entry);
+      bucket.push(slot);
     } else {
-      entriesByRank.set(rank, [entry]);
+      slotsByRank.set(rank, [slot]);
     }
   });
-  const ranks = [...entriesByRank.keys()].sort((left, right) => right - left);
-  return [].concat(...ranks.map(rank => entriesByRank.get(rank)));
+  const ranks = [...slotsByRank.keys()].sort((left, right) => right - left);
+  return [].concat(...ranks.map(rank => slotsByRank.get(rank)));
 }
 
-/** The entries that satisfy every clause, best first. Equal ranks keep natural name order. */
-export function rankEntries(index, clauses, query) {
+/** The ids of the documents that satisfy every clause, best first. Equal ranks keep natural name order. */
+export function rankDocuments(index, clauses, query) {
   if (clauses.length === 0 || clauses.some(matches => matches.length === 0)) {
     return [];
   }
-  const totalScores = new Uint16Array(index.slotCount);
-  let entries = index.sortedEntries;
+  const { entriesBySlot } = index;
+  const totalScores = new Uint16Array(entriesBySlot.length);
+  let slots = index.sortedSlots;
   for (const matches of clauses) {
     const scoresBySlot = scoreClause(index, matches);
-    entries = entries.filter(entry => scoresBySlot[entry.slot] > 0);
-    entries.forEach(({ slot }) => {
+    slots = slots.filter(slot => scoresBySlot[slot] > 0);
+    slots.forEach(slot => {
       totalScores[slot] += scoresBySlot[slot];
     });
   }
   const queryInitial = query.charAt(0).toLowerCase();
-  return sortByRank(
-    entries,
-    entry =>
-      totalScores[entry.slot] * SCORE_MULTIPLIER -
-      getPenalty(entry, queryInitial),
-  );
+  const getRank = slot =>
+    totalScores[slot] * SCORE_MULTIPLIER -
+    getPenalty(entriesBySlot[slot], queryInitial);
+  return sortByRank(slots, getRank).map(slot => entriesBySlot[slot].id);
 }

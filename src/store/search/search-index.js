@@ -1,8 +1,8 @@
 import { listSecondaryFields, NAME_WEIGHT } from './document-fields.js';
 import { createPosting } from './postings.js';
 import { QUERY_PLANNERS } from './query-plans.js';
-import { getSpecificity, rankEntries } from './ranking.js';
-import { tokenizeText } from './tokenizer.js';
+import { getSpecificity, rankDocuments } from './ranking.js';
+import { foldText, tokenizeText } from './tokenizer.js';
 import {
   addText,
   addTokens,
@@ -12,21 +12,21 @@ import {
 
 // Padded digits give natural order (A2 before A10) without Intl.Collator, which on Android calls Java for each comparison.
 function createSortKey(name) {
-  return name.toLowerCase().replace(/\d+/g, digits => digits.padStart(8, '0'));
+  return foldText(name).replace(/\d+/g, digits => digits.padStart(8, '0'));
 }
 
-function insertEntry(sortedEntries, entry) {
+function findSortedIndex({ sortedSlots, entriesBySlot }, sortKey) {
   let lowIndex = 0;
-  let highIndex = sortedEntries.length;
+  let highIndex = sortedSlots.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (sortedEntries[middleIndex].sortKey <= entry.sortKey) {
+    if (entriesBySlot[sortedSlots[middleIndex]].sortKey <= sortKey) {
       lowIndex = middleIndex + 1;
     } else {
       highIndex = middleIndex;
     }
   }
-  sortedEntries.splice(lowIndex, 0, entry);
+  return lowIndex;
 }
 
 export function getDocument(index, id) {
@@ -35,7 +35,7 @@ export function getDocument(index, id) {
 
 /** Every document's id, in natural name order. */
 export function listDocumentIds(index) {
-  return index.sortedEntries.map(entry => entry.id);
+  return index.sortedSlots.map(slot => index.entriesBySlot[slot].id);
 }
 
 export function removeDocument(index, id) {
@@ -51,7 +51,8 @@ export function removeDocument(index, id) {
     removeText(index.vocabulary, text, createPosting(slot, weight)),
   );
   index.entriesById.delete(id);
-  index.sortedEntries.splice(index.sortedEntries.indexOf(entry), 1);
+  index.entriesBySlot[slot] = null;
+  index.sortedSlots.splice(index.sortedSlots.indexOf(slot), 1);
   index.freeSlots.push(slot);
 }
 
@@ -60,7 +61,7 @@ export function setDocument(index, searchDocument) {
   const { id, name } = searchDocument;
   removeDocument(index, id);
   const nameTokens = tokenizeText(name);
-  const slot = index.freeSlots.pop() ?? index.slotCount++;
+  const slot = index.freeSlots.pop() ?? index.entriesBySlot.length;
   const entry = {
     id,
     searchDocument,
@@ -74,7 +75,8 @@ export function setDocument(index, searchDocument) {
     addText(index.vocabulary, text, createPosting(slot, weight)),
   );
   index.entriesById.set(id, entry);
-  insertEntry(index.sortedEntries, entry);
+  index.entriesBySlot[slot] = entry;
+  index.sortedSlots.splice(findSortedIndex(index, entry.sortKey), 0, slot);
 }
 
 /** A document is `{ id, name, brand?, categoryName?, notes?, barcode?, customFields?, drawerLabels? }`. */
@@ -82,8 +84,9 @@ export function createSearchIndex(documents) {
   const index = {
     vocabulary: createVocabulary(),
     entriesById: new Map(),
-    sortedEntries: [],
-    slotCount: 0,
+    // A slot is a document's array index in postings and scores.
+    entriesBySlot: [],
+    sortedSlots: [],
     freeSlots: [],
   };
   documents.forEach(searchDocument => setDocument(index, searchDocument));
@@ -100,7 +103,7 @@ export function runQuery(index, untrimmedQuery, isVisible = () => true) {
   let hiddenResult = null;
   for (const planQuery of QUERY_PLANNERS) {
     const clauses = planQuery(index.vocabulary, query);
-    const ids = rankEntries(index, clauses, query).map(entry => entry.id);
+    const ids = rankDocuments(index, clauses, query);
     if (ids.length > 0) {
       const result = { ids, matches: clauses.flat() };
       if (ids.some(isVisible)) {

@@ -1,6 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import { listInflections } from './inflections.js';
 import { formatDimension, listQueryValues } from './measure-terms.js';
+import { listCodeVariants, listWordVariants } from './term-variants.js';
 import { isMeasurePair, joinTokens } from './terms.js';
 import { findCorrections, findVariants } from './typos.js';
 import { findUnits, formatQuantity } from './units.js';
@@ -35,7 +36,7 @@ function matchWordStart(vocabulary, word) {
     ? []
     : findWordsByPrefix(vocabulary, word);
   return [
-    ...matchExactly(vocabulary, 'word', listInflections(word)),
+    ...matchExactly(vocabulary, 'word', listWordVariants(word)),
     ...createMatches('word', completions, QUALITY.prefix),
   ];
 }
@@ -75,18 +76,6 @@ function matchCodeInfix(vocabulary, text, startBoundary, endBoundary) {
     code => code.includes(text) && pattern.test(code),
   );
   return createMatches('code', codes, QUALITY.infix);
-}
-
-/** "22awg" is also written "AWG 22", and a UPC-A barcode is an EAN-13 with a leading zero. */
-function listCodeVariants(code) {
-  if (/^\d{12,13}$/.test(code)) {
-    return [code, `0${code}`, code.replace(/^0/, '')];
-  }
-  return [
-    code,
-    code.replace(/^(\d+)(\D{3,})$|^(\D{3,})(\d+)$/, '$2$1$4$3'),
-    code.replace(/s$/, ''),
-  ];
 }
 
 function matchCodePart(vocabulary, text) {

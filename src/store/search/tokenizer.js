@@ -20,6 +20,8 @@ const RUN_PATTERN =
 // No measure begins like this, which spares trying each number format.
 const PART_NUMBER_PATTERN = /^(?:[a-z]{2}|0\d\d|\d{8})/i;
 const TIMES_SIGN_PATTERN = / *[x*] *(?=\.?\d|[¼-¾⅓-⅞]|$)/iy;
+// The X of a capacitor's class or dielectric is not a times sign: 275V X2, 1206 X7R.
+const CAPACITOR_CLASS_PATTERN = /(?<=[fv%]) x\d| x\d[rst]\b/iy;
 
 function normalizeSymbols(text) {
   if (!NON_ASCII_PATTERN.test(text)) {
@@ -31,7 +33,7 @@ function normalizeSymbols(text) {
   );
 }
 
-function foldText(text) {
+export function foldText(text) {
   const unaccentedText = NON_ASCII_PATTERN.test(text)
     ? deburr(text.normalize('NFKD'))
     : text;
@@ -56,6 +58,15 @@ function readToken(text, runMatch, followsTimesSign) {
   return { type, text: foldedText, start, end };
 }
 
+/** The length of the times sign after `token` with its spaces, or 0. */
+function getTimesSignLength(text, token) {
+  const match =
+    token.type === 'measure' && matchAt(TIMES_SIGN_PATTERN, text, token.end);
+  return match && !matchAt(CAPACITOR_CLASS_PATTERN, text, token.end)
+    ? match[0].length
+    : 0;
+}
+
 /**
  * Splits text into tokens `{ type, text, start, end }` of three types:
  * a word ("screw"), a code ("NE555P", "0805") or a measure ("M3", "4k7", "1-1/4 in").
@@ -63,23 +74,20 @@ function readToken(text, runMatch, followsTimesSign) {
 export function tokenizeText(originalText) {
   const text = normalizeSymbols(originalText);
   const tokens = [];
-  let timesSign = null;
+  let timesSignLength = 0;
   let runMatch = matchAt(RUN_PATTERN, text, 0);
   while (runMatch) {
-    const token = readToken(text, runMatch, timesSign !== null);
-    token.followsTimesSign = timesSign !== null && token.type === 'measure';
+    const token = readToken(text, runMatch, timesSignLength > 0);
+    token.followsTimesSign = timesSignLength > 0 && token.type === 'measure';
     token.followsHyphen =
-      text[token.start - 1] === '-' && tokens.at(-1)?.end === token.start - 1;
+      text.charAt(token.start - 1) === '-' &&
+      tokens.at(-1)?.end === token.start - 1;
     // The sign before a part number (#1234) is not a token.
     if (token.text !== '#' && token.text !== '.') {
       tokens.push(token);
     }
-    timesSign =
-      token.type === 'measure'
-        ? matchAt(TIMES_SIGN_PATTERN, text, token.end)
-        : null;
-    const nextIndex = token.end + (timesSign?.[0].length ?? 0);
-    runMatch = matchAt(RUN_PATTERN, text, nextIndex);
+    timesSignLength = getTimesSignLength(text, token);
+    runMatch = matchAt(RUN_PATTERN, text, token.end + timesSignLength);
   }
   return tokens;
 }

@@ -36,6 +36,7 @@ const METRIC_UNITS = [
 const INCH = { symbol: 'm', factor: 0.0254 };
 const FOOT = { symbol: 'm', factor: 0.3048 };
 const METER = { symbol: 'm', factor: 1 };
+const KILOHM = { symbol: 'ohm', factor: 1e3 };
 const MEGOHM = { symbol: 'ohm', factor: 1e6 };
 
 function listMetricSpellings({ names, prefixes }) {
@@ -61,7 +62,7 @@ const UNITS_BY_SPELLING = new Map([
     ['f', 'h'].map(symbol => ({ symbol, factor: PREFIX_FACTORS[prefix] })),
   ]),
   ['r', [{ symbol: 'ohm', factor: 1 }]],
-  ['k', [{ symbol: 'ohm', factor: 1e3 }]],
+  ...['k', 'kilohm', 'kilohms'].map(spelling => [spelling, [KILOHM]]),
   ['m', [METER, { symbol: 'ohm', factor: 1e-3 }]],
   ['meg', [MEGOHM]],
   ['mfd', [{ symbol: 'f', factor: 1e-6 }]],
@@ -71,7 +72,7 @@ const UNITS_BY_SPELLING = new Map([
 
 export function normalizeUnitSpelling(text) {
   return text
-    .replace(' ', '')
+    .replace(/[ -]+/, '')
     .replace('Ω', 'ohm')
     .replace(/^M(?=[oO])/, 'meg');
 }

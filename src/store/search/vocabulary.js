@@ -11,20 +11,14 @@ export function createVocabulary() {
   };
 }
 
-function addPosting(postings, posting) {
-  if (postings[postings.length - 1] !== posting) {
-    postings.push(posting);
-  }
-}
-
-/** Adds `posting` under each term of `tokens` and returns those terms' posting lists. */
+/** Adds `posting` for each occurrence of a term in `tokens` and returns those terms' posting lists. */
 export function addTokens(vocabulary, tokens, posting) {
   const { dictionaries, wordTree } = vocabulary;
   const postingLists = [];
   visitTerms(tokens, (type, text) => {
     let postings = dictionaries[type].get(text);
     if (postings) {
-      addPosting(postings, posting);
+      postings.push(posting);
     } else {
       postings = [posting];
       dictionaries[type].set(text, postings);
@@ -41,7 +35,7 @@ export function addTokens(vocabulary, tokens, posting) {
 export function addText(vocabulary, text, posting) {
   const postingLists = vocabulary.postingListsByText.get(text);
   if (postingLists) {
-    postingLists.forEach(postings => addPosting(postings, posting));
+    postingLists.forEach(postings => postings.push(posting));
   } else {
     vocabulary.postingListsByText.set(
       text,
@@ -61,11 +55,7 @@ function deleteTerm(vocabulary, type, text) {
 export function removeText(vocabulary, text, posting) {
   visitTerms(tokenizeText(text), (type, termText) => {
     const postings = getPostings(vocabulary, type, termText);
-    const index = postings.indexOf(posting);
-    if (index === -1) {
-      return;
-    }
-    postings.splice(index, 1);
+    postings.splice(postings.indexOf(posting), 1);
     if (postings.length === 0) {
       deleteTerm(vocabulary, type, termText);
     }

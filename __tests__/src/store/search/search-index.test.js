@@ -74,6 +74,7 @@ describe('ranking', () => {
       ['USB adapter', 'Adaptor'],
     ],
     ['equal matches in natural order', 'bin', ['Bin A1', 'Bin A2', 'Bin A10']],
+    ['an accented letter with its base letter', 'm4', ['Écrou M4', 'Vis M4']],
   ])('ranks %s', (_rule, query, entries) => {
     const index = createIndex([...entries].reverse());
 
@@ -94,6 +95,9 @@ test.each([
   ['5mΩ', 'Resistor 5MΩ'],
   ['22uF', 'Capacitor 22nF'],
   ['cut', 'Nut'],
+  ['7 ohm', 'Capacitor 50V X7R'],
+  ['m410', 'M4 nut, 10 pack'],
+  ['ph25', 'Bit PH1 25 mm'],
 ])('%j does not find %s, even as the only item', (query, name) => {
   expect(searchIds(createIndex([name]), query)).toEqual([]);
 });
