@@ -117,11 +117,7 @@ export function createFakeDeviceServices() {
       openUrl: createAsyncMock(),
       openSettings: createAsyncMock(),
     },
-    locale: {
-      getRegion: jest.fn(() => 'US'),
-      getLanguageTag: jest.fn(() => 'en-US'),
-      getDecimalSeparator: jest.fn(() => '.'),
-    },
+    locale: { getRegion: jest.fn(() => 'US') },
     globalErrors: { subscribe: globalErrors.subscribe },
     DatePicker: FakeDatePicker,
     camera: {
@@ -168,7 +164,7 @@ export function createFakeDeviceServices() {
         [...backListeners].reverse().some(listener => listener()),
       openLink: openedLinks.emit,
       pressNotification: notificationPresses.emit,
-      throwGlobalError: error => globalErrors.emit(error, true),
+      throwGlobalError: globalErrors.emit,
       scanCodes: codes =>
         scannedCodes.emit(
           codes.map(code => ({ center: { x: 0.5, y: 0.5 }, ...code })),

@@ -27,7 +27,7 @@ import {
  * The browser's counterpart of createDeviceServices. The global `previewDevice`
  * raises the phone's events from the browser console or from Playwright.
  */
-export async function createStandInServices({ config } = {}) {
+export async function createStandInServices() {
   const openStorage = await loadStorage();
   const { appState, setAppState } = createAppState();
   const { links, openLink } = createLinks();
@@ -43,11 +43,7 @@ export async function createStandInServices({ config } = {}) {
   };
 
   return {
-    config: {
-      linkHost: 'drawerdex.test',
-      appVersion: packageJson.version,
-      ...config,
-    },
+    config: { linkHost: 'drawerdex.test', appVersion: packageJson.version },
     openStorage,
     network,
     appState,

@@ -19,13 +19,14 @@ export const network = {
 
 export const globalErrors = {
   subscribe: listener =>
-    subscribeToWindow(['error'], ({ error }) => error && listener(error, true)),
+    subscribeToWindow(['error'], ({ error }) => error && listener(error)),
 };
 
 export const locale = {
-  getRegion: () => new Intl.Locale(locale.getLanguageTag()).maximize().region,
-  getLanguageTag: () => new Intl.NumberFormat().resolvedOptions().locale,
-  getDecimalSeparator: () => (1.5).toLocaleString().charAt(1),
+  getRegion() {
+    const { locale: languageTag } = new Intl.NumberFormat().resolvedOptions();
+    return new Intl.Locale(languageTag).maximize().region;
+  },
 };
 
 export function createAppState() {

@@ -1,11 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, BackHandler, Linking, NativeModules } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import {
-  getCountry,
-  getLocales,
-  getNumberFormatSettings,
-} from 'react-native-localize';
+import { getCountry } from 'react-native-localize';
 import { isSystemSheetOpen } from './system-sheets.js';
 
 const HAPTIC_TYPES = {
@@ -53,11 +49,7 @@ export const links = {
   openSettings: () => Linking.openSettings(),
 };
 
-export const locale = {
-  getRegion: () => getCountry(),
-  getLanguageTag: () => getLocales()[0].languageTag,
-  getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
-};
+export const locale = { getRegion: () => getCountry() };
 
 export const privacyScreen = {
   setEnabled: isEnabled => NativeModules.PrivacyScreen.setEnabled(isEnabled),
@@ -66,10 +58,10 @@ export const privacyScreen = {
 export const globalErrors = {
   subscribe(listener) {
     const defaultHandler = ErrorUtils.getGlobalHandler();
-    ErrorUtils.setGlobalHandler((error, isFatal) => {
-      // The default handler logs `error`, and ends the process if it is fatal.
+    ErrorUtils.setGlobalHandler(error => {
+      // The default handler logs `error`, and with isFatal=true also ends the process.
       defaultHandler(error, false);
-      listener(error, isFatal);
+      listener(error);
     });
     return () => ErrorUtils.setGlobalHandler(defaultHandler);
   },
