@@ -11,11 +11,16 @@ import { Text } from '../common/text.js';
 import { SPACING } from '../common/theme.js';
 import { CabinetCanvas } from './cabinet-canvas.js';
 import { getDrawerRect, scaleGeometry } from './cabinet-geometry.js';
-import { hasRoomForLabel, MAX_DRAWER_FONT_SCALE } from './drawer-detail.js';
+import {
+  getDetailLevel,
+  hasRoomForLabel,
+  MAX_DRAWER_FONT_SCALE,
+} from './drawer-detail.js';
 import { DrawerLayer } from './drawer-layer.js';
-import { useZoom } from './use-zoom.js';
+import { GridAxes } from './grid-axes.js';
 import { useDragSelection } from './use-drag-selection.js';
 import { useDrawerPress } from './use-drawer-press.js';
+import { useZoom } from './use-zoom.js';
 import { getZoomLimits } from './zoom-limits.js';
 
 function ZoomHint({ limits: { viewport, content } }) {
@@ -95,6 +100,10 @@ function ZoomableCabinet({
     height: geometry.height,
     transform: [{ scale: 1 / layoutScale }],
   };
+  const hasAxes = drawers.some(
+    drawer =>
+      getDetailLevel(getDrawerRect(geometry, drawer), fontScale) === 'none',
+  );
   const sharedProps = { drawers, geometry, fontScale };
 
   return (
@@ -108,6 +117,13 @@ function ZoomableCabinet({
         />
         <Animated.View style={zoomStyle}>
           <View style={layoutStyle}>
+            {hasAxes && (
+              <GridAxes
+                rowCount={rowCount}
+                colCount={colCount}
+                geometry={geometry}
+              />
+            )}
             <DrawerLayer
               {...sharedProps}
               {...layerProps}

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import clamp from 'lodash/clamp.js';
 
 import { CabinetMiniature } from '../canvas/cabinet-miniature.js';
 import { Pegboard } from '../common/pegboard.js';
@@ -20,7 +21,7 @@ export function useTileMetrics() {
   const fittingCount = Math.floor(
     rowWidth / (MIN_TILE_WIDTH * fontScale + SPACING.md),
   );
-  const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+  const columnCount = clamp(fittingCount, 1, MAX_COLUMN_COUNT);
   return {
     columnCount,
     tileWidth: Math.floor(rowWidth / columnCount - SPACING.md),
@@ -70,14 +71,14 @@ export function LayoutTile({
           {children}
         </Pegboard>
         <View style={styles.texts}>
-          <Text
-            variant="title"
-            numberOfLines={2}
-            style={action && styles.titleBesideAction}
-          >
+          <Text variant="title" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="detail" color="textMuted">
+          <Text
+            variant="detail"
+            color="textMuted"
+            style={action && styles.detailBesideAction}
+          >
             {detail}
           </Text>
         </View>
@@ -104,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  texts: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  titleBesideAction: { marginRight: SPACING.xl },
-  action: { position: 'absolute', top: PICTURE_HEIGHT, right: 0 },
+  texts: { padding: SPACING.md, paddingTop: 10 },
+  detailBesideAction: { marginRight: 20 },
+  action: { position: 'absolute', right: 0, bottom: 0 },
 }));

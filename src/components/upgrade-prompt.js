@@ -5,9 +5,11 @@ import { IconTile } from '../common/icon-tile.js';
 import { Sheet } from '../common/sheet.js';
 import { Text } from '../common/text.js';
 import { useOverlays } from '../common/use-overlays.js';
+import { useIsShortWindow } from './use-is-short-window.js';
 
 function UpgradePrompt({ title, message, alternativeLabel, onClose }) {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
 
   function openPlans() {
     onClose(false);
@@ -36,7 +38,9 @@ function UpgradePrompt({ title, message, alternativeLabel, onClose }) {
         </>
       }
     >
-      <IconTile icon="arrow-up-bold-circle-outline" size={60} />
+      {!isShortWindow && (
+        <IconTile icon="arrow-up-bold-circle-outline" size={60} />
+      )}
       <Text variant="heading" role="heading">
         {title}
       </Text>

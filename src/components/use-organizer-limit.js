@@ -27,38 +27,57 @@ function describeUsage({ plan, limit, count }) {
 }
 
 /**
- * Returns `checkOrganizerLimit()`, which resolves to true when the user may own
- * one more organizer. At the limit it shows the upgrade prompt first.
+ * Returns `promptAtOrganizerLimit()`, which changes nothing. It resolves to
+ * `{ shouldReplaceSample }` when the user may continue, and otherwise to null.
  */
-export function useOrganizerLimit() {
+export function useOrganizerLimitPrompt() {
   const session = useSession();
   const { showMessage } = useOverlays();
   const showUpgradePrompt = useUpgradePrompt();
 
-  return async function checkOrganizerLimit() {
+  return async function promptAtOrganizerLimit() {
     const usage = getOrganizerUsage(session);
+    const sample = usage.replaceableSample;
     if (usage.count < usage.limit) {
-      return true;
+      return { shouldReplaceSample: false };
     }
-    if (usage.plan === 'pro' && !usage.replaceableSample) {
+    if (usage.plan === 'pro' && !sample) {
       await showMessage({
         title: 'Organizer limit reached',
         message: `${describeUsage(usage)} Delete one to make room.`,
       });
-      return false;
+      return null;
     }
 
-    const sample = usage.replaceableSample;
+    // The message names the sample, because the user may have renamed it.
     const advice = sample
-      ? 'Upgrade, or replace the sample cabinet. Any items in it move to Unsorted.'
+      ? `Upgrade, or replace “${sample.name}”. Any items in it move to Unsorted.`
       : 'Upgrade to add another. Everything you have stays as it is.';
     const shouldReplaceSample = await showUpgradePrompt({
       title: 'Upgrade for more organizers',
       message: `${describeUsage(usage)} ${advice}`,
       alternativeLabel: sample && 'Replace the sample cabinet',
     });
-    return (
-      shouldReplaceSample && !replaceSampleOrganizer(session, sample.id).refusal
-    );
+    return shouldReplaceSample ? { shouldReplaceSample } : null;
+  };
+}
+
+/**
+ * Returns `checkOrganizerLimit()`, which resolves to true when the user may own one
+ * more organizer. It can delete the sample cabinet, so call it directly before
+ * adding one. `shouldReplaceSample` is the answer to an earlier prompt.
+ */
+export function useOrganizerLimit() {
+  const session = useSession();
+  const promptAtOrganizerLimit = useOrganizerLimitPrompt();
+
+  return async function checkOrganizerLimit({ shouldReplaceSample } = {}) {
+    const sample = getOrganizerUsage(session).replaceableSample;
+    const isAllowed =
+      (sample && shouldReplaceSample) || (await promptAtOrganizerLimit());
+    if (!isAllowed) {
+      return false;
+    }
+    return !sample || !replaceSampleOrganizer(session, sample.id).refusal;
   };
 }

@@ -14,7 +14,7 @@ import { useSession } from '../../store/hooks.js';
 import { selectOrganizerSummary } from '../../store/selectors.js';
 import { showResultNotice } from '../item-actions/result-notice.js';
 import { useLeaveShare } from '../sharing/use-leave-share.js';
-import { useOrganizerLimit } from '../use-organizer-limit.js';
+import { useOrganizerLimitPrompt } from '../use-organizer-limit.js';
 import {
   describeOrganizerDeletion,
   describeOrganizerSize,
@@ -24,7 +24,7 @@ function useOrganizerCommands() {
   const session = useSession();
   const navigation = useNavigation();
   const { showConfirmation, showPrompt } = useOverlays();
-  const checkOrganizerLimit = useOrganizerLimit();
+  const promptAtOrganizerLimit = useOrganizerLimitPrompt();
 
   async function requestRename(organizer) {
     const name = await showPrompt({
@@ -40,9 +40,12 @@ function useOrganizerCommands() {
   }
 
   async function requestDuplicate(organizer) {
-    // The prompt can delete the sample, so its copy is checked only when saved.
-    if (organizer.isSample || (await checkOrganizerLimit())) {
-      navigation.navigate('LayoutEditor', { sourceOrganizerId: organizer.id });
+    const limitChoice = await promptAtOrganizerLimit();
+    if (limitChoice) {
+      navigation.navigate('LayoutEditor', {
+        ...limitChoice,
+        sourceOrganizerId: organizer.id,
+      });
     }
   }
 

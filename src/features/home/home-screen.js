@@ -3,16 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../common/icon-button.js';
 import { Screen } from '../../common/screen.js';
 import { SearchFieldButton } from '../../common/search-field.js';
-import { ErrorState, LoadingState, OfflineState } from '../../common/states.js';
 import { Toolbar } from '../../common/toolbar.js';
+import { FirstSyncState } from '../../components/first-sync-state.js';
 import { usePhotoSearchEntry } from '../../components/photos/use-photo-search-entry.js';
-import { useOrganizerLimit } from '../../components/use-organizer-limit.js';
-import { getErrorMessage } from '../../store/error-messages.js';
-import {
-  useInventory,
-  useSession,
-  useSessionState,
-} from '../../store/hooks.js';
+import { useOrganizerLimitPrompt } from '../../components/use-organizer-limit.js';
+import { useInventory, useSessionState } from '../../store/hooks.js';
 import { selectOrganizers, selectRestockCount } from '../../store/selectors.js';
 import { EmptyHome, EmptyHomeActions } from './empty-home.js';
 import { OrganizerList } from './organizer-list.js';
@@ -72,37 +67,16 @@ function HomeToolbar({ canCreateOrganizer, canAddItem, onCreateOrganizer }) {
   );
 }
 
-/** Before the first sync, an empty replica does not mean an empty account. */
-function FirstSyncState() {
-  const { sync } = useSession();
-  const isOnline = useSessionState(state => state.isOnline);
-  const syncError = useSessionState(state => state.lastSyncError);
-  if (!isOnline) {
-    return (
-      <OfflineState message="Connect to the internet to download your organizers to this phone." />
-    );
-  }
-  if (syncError) {
-    return (
-      <ErrorState
-        title="Couldn’t load your organizers"
-        message={getErrorMessage(syncError)}
-        onRetry={sync.requestSync}
-      />
-    );
-  }
-  return <LoadingState message="Loading your organizers…" />;
-}
-
 export function HomeScreen({ navigation }) {
   const organizers = useInventory(selectOrganizers);
   const hasSynced = useSessionState(state => state.hasSynced);
-  const checkOrganizerLimit = useOrganizerLimit();
+  const promptAtOrganizerLimit = useOrganizerLimitPrompt();
   const isEmpty = hasSynced && organizers.length === 0;
 
   async function startNewOrganizer() {
-    if (await checkOrganizerLimit()) {
-      navigation.navigate('Templates');
+    const limitChoice = await promptAtOrganizerLimit();
+    if (limitChoice) {
+      navigation.navigate('Templates', limitChoice);
     }
   }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { organizerFieldsSchema } from '#domain/schemas';
 import { Cabinet } from '../../canvas/cabinet.js';
+import { useKeyboardTop } from '../../common/keyboard-safe-view.js';
 import { Screen } from '../../common/screen.js';
 import { UnavailableScreen } from '../../common/unavailable-screen.js';
 import { useIsShortWindow } from '../../components/use-is-short-window.js';
@@ -17,11 +18,16 @@ import { useLayoutEditor } from './use-layout-editor.js';
 function LayoutEditor({ params }) {
   const { inventory } = useSession();
   const isShortWindow = useIsShortWindow();
+  const isKeyboardOpen = useKeyboardTop() > 0;
+  const isCompact = isShortWindow || isKeyboardOpen;
   const [source] = useState(() => getEditorSource(inventory, params));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const editor = useLayoutEditor(source);
   const { draft } = editor;
-  const saveOrganizer = useDraftSaver(draft, source);
+  const saveOrganizer = useDraftSaver(draft, {
+    ...source,
+    shouldReplaceSample: params.shouldReplaceSample,
+  });
   const nameResult = organizerFieldsSchema.shape.name.safeParse(draft.name);
   const nameError = nameResult.error?.issues[0].message;
 
@@ -49,13 +55,13 @@ function LayoutEditor({ params }) {
         ) : (
           <OrganizerPanel
             editor={editor}
-            hasGridSize={isShortWindow}
+            hasGridSize={isCompact}
             nameError={hasSubmitted ? nameError : undefined}
           />
         )
       }
     >
-      {!isShortWindow && <GridSizeCard editor={editor} />}
+      {!isCompact && <GridSizeCard editor={editor} />}
       <Cabinet
         layout={draft}
         selectedDrawerIds={new Set(editor.selectedDrawers.map(({ id }) => id))}

@@ -4,7 +4,7 @@ import { Button } from '../../common/button.js';
 import { Chip, ChipRow } from '../../common/chip.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { LayoutTile, TileGrid } from '../../components/layout-tile.js';
-import { TEMPLATES } from './templates.js';
+import { BLANK_TEMPLATE, TEMPLATES } from './templates.js';
 
 const FILTERS = [
   { label: 'All', type: null },
@@ -13,11 +13,16 @@ const FILTERS = [
   { label: 'Modular grid', type: 'baseplate' },
 ];
 
-export function TemplatesScreen({ navigation }) {
+export function TemplatesScreen({ navigation, route }) {
   const [selectedType, setSelectedType] = useState(null);
   const templates = TEMPLATES.filter(
     ({ type }) => selectedType === null || type === selectedType,
   );
+
+  function openEditor(templateId) {
+    navigation.navigate('LayoutEditor', { ...route.params, templateId });
+  }
+
   return (
     <ScrollScreen
       title="Choose a layout"
@@ -26,7 +31,7 @@ export function TemplatesScreen({ navigation }) {
           label="Start from a blank grid"
           icon="grid"
           variant="secondary"
-          onPress={() => navigation.navigate('LayoutEditor')}
+          onPress={() => openEditor(BLANK_TEMPLATE.id)}
         />
       }
     >
@@ -48,9 +53,7 @@ export function TemplatesScreen({ navigation }) {
             title={title}
             detail={detail}
             aria-label={`${title}, ${detail}`}
-            onPress={() =>
-              navigation.navigate('LayoutEditor', { templateId: id })
-            }
+            onPress={() => openEditor(id)}
           />
         ))}
       </TileGrid>

@@ -45,7 +45,7 @@ function getPhotoWarning(baseOrganizer, draft) {
 /** Guards the unsaved `draft`, and returns the function that saves it and closes the editor. */
 export function useDraftSaver(
   draft,
-  { baseOrganizer, templateId, initialDraft },
+  { baseOrganizer, templateId, initialDraft, shouldReplaceSample },
 ) {
   const session = useSession();
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ export function useDraftSaver(
   const allowExit = useDiscardGuard(!isEqual(draft, initialDraft));
 
   async function saveNewOrganizer() {
-    if (!(await checkOrganizerLimit())) {
+    if (!(await checkOrganizerLimit({ shouldReplaceSample }))) {
       return;
     }
     const { refusal, organizerId } = createOrganizer(session, {

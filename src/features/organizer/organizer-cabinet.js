@@ -73,13 +73,10 @@ export function OrganizerCabinet({
 }
 
 const styles = StyleSheet.create({
-  // The cabinet has its own margin, which the bar overlaps.
   bar: {
-    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.md,
-    marginBottom: -SPACING.xs,
   },
   chips: { flexGrow: 1, flexShrink: 1 },
   photo: { marginLeft: SPACING.sm, marginRight: SPACING.lg },

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   expectServerStock,
   getButton,
+  listServerRecords,
   pressButtons,
 } from '../../../../test/catalog-screens.js';
 import { createInventory } from '../../../../test/factories.js';
@@ -18,7 +19,11 @@ function listHeadings() {
 
 test('shows loading, and not the empty state, before the first sync', async () => {
   const { openStorage } = createFakeDeviceServices();
-  const unresponsiveDatabase = { subscribeToDocument: () => jest.fn() };
+  const unresponsiveDatabase = {
+    subscribeToDocument: () => jest.fn(),
+    getDocument: () => new Promise(jest.fn()),
+    listDocuments: () => new Promise(jest.fn()),
+  };
 
   await renderApp({
     services: { openStorage, database: unresponsiveDatabase },
@@ -115,19 +120,39 @@ test('the upgrade prompt names the limit of the plan', async () => {
   ).toBeOnTheScreen();
 });
 
-test('replacing the sample cabinet moves its items to Unsorted and continues', async () => {
-  const { user, server } = await renderApp({
-    plan: 'free',
-    inventory: createInventory({
-      organizers: [{ isSample: true }],
-      items: [{ stock: { A1: 4 } }],
-    }),
+describe('replacing the sample cabinet', () => {
+  async function startReplacement() {
+    const app = await renderApp({
+      plan: 'free',
+      inventory: createInventory({
+        organizers: [{ name: 'Sample cabinet', isSample: true }],
+        items: [{ stock: { A1: 4 } }],
+      }),
+    });
+    await pressButtons(app.user, 'New organizer', 'Replace the sample cabinet');
+    return app;
+  }
+
+  test('moves its items to Unsorted when the new organizer is saved', async () => {
+    const { user, server } = await startReplacement();
+
+    await pressButtons(user, 'Start from a blank grid', 'Save');
+
+    await expectServerStock(server, [['M3 nut', 'Unsorted', 4]]);
+    await waitFor(() =>
+      expect(listServerRecords(server, 'organizers')).toMatchObject([
+        { name: 'My organizer' },
+      ]),
+    );
   });
 
-  await pressButtons(user, 'New organizer', 'Replace the sample cabinet');
+  test('keeps it when the user goes back without saving', async () => {
+    const { user } = await startReplacement();
 
-  expect(await screen.findByText('Choose a layout')).toBeOnTheScreen();
-  await expectServerStock(server, [['M3 nut', 'Unsorted', 4]]);
+    await pressButtons(user, 'Back');
+
+    expect(getButton('Sample cabinet, 2 × 3 · 1 item')).toBeOnTheScreen();
+  });
 });
 
 test('does not offer to replace the sample when that would not make room', async () => {
