@@ -1,11 +1,12 @@
 import { firestore } from '../dev/emulator-admin.js';
 import { createInventory } from '../test/factories.js';
-import { openApp } from './support/app.js';
+import {
+  getButton,
+  getTextField,
+  openApp,
+  pressButton,
+} from './support/app.js';
 import { createUser, expect, test } from './support/fixtures.js';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getDrawer(page, address) {
   return getButton(page, new RegExp(`^${address},`));
@@ -41,15 +42,15 @@ test(
     const user = await createUser();
     await openApp(page, user);
 
-    await getButton(page, 'Create organizer').click();
-    await getButton(page, 'Start from a blank grid').click();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Workbench');
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Create organizer');
+    await pressButton(page, 'Start from a blank grid');
+    await getTextField(page, 'Name').fill('Workbench');
+    await pressButton(page, 'Save');
     await expect(
       page.getByRole('heading', { name: 'Workbench' }),
     ).toBeVisible();
     await expect(getButton(page, /^[A-L]\d+,/)).toHaveCount(9);
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
 
     await expect(getButton(page, 'Workbench, 3 × 3 · 9 drawers')).toBeVisible();
     await expect(getButton(page, /^More for/)).toHaveCount(1);
@@ -67,12 +68,12 @@ test(
     });
     await openApp(page, user);
 
-    await getButton(page, 'New organizer').click();
+    await pressButton(page, 'New organizer');
     await expect(
       page.getByText('The Free plan includes 1 organizer'),
     ).toBeVisible();
     await expect(getButton(page, 'See plans')).toBeVisible();
-    await getButton(page, 'Not now').click();
+    await pressButton(page, 'Not now');
 
     await expect(getButton(page, /^More for/)).toHaveCount(1);
     expect(await countServerRecords(user, 'organizers')).toBe(1);
@@ -89,13 +90,13 @@ test(
       }),
     });
     await openApp(page, user);
-    await getButton(page, /^Bench cabinet,/).click();
-    await getButton(page, 'Edit layout').click();
+    await pressButton(page, /^Bench cabinet,/);
+    await pressButton(page, 'Edit layout');
     await expect(getButton(page, 'Merge')).toBeDisabled();
 
     await dragAcrossDrawers(page, 'A1', 'A2');
     await expect(page.getByText('2 drawers selected')).toBeVisible();
-    await getButton(page, 'Merge').click();
+    await pressButton(page, 'Merge');
 
     await dragAcrossDrawers(page, 'B1', 'B2');
     await getDrawer(page, 'C1').click();
@@ -104,7 +105,7 @@ test(
     ).toBeVisible();
     await expect(getButton(page, 'Merge')).toBeDisabled();
 
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
     await expect(page.getByText('8 drawers · 0 items')).toBeVisible();
     await expect(getDrawer(page, 'A2')).toHaveCount(0);
     const widthRatio =
@@ -124,7 +125,7 @@ test('a double tap zooms a 12 x 12 grid until its labels show', async ({
       inventory: createInventory({ organizers: [organizer] }),
     }),
   );
-  await getButton(page, /^Bench cabinet,/).click();
+  await pressButton(page, /^Bench cabinet,/);
   await expect(getDrawer(page, 'F6')).toHaveText('F6');
 
   await getDrawer(page, 'F6').dblclick();

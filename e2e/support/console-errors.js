@@ -2,6 +2,7 @@
 const NETWORK_ERROR_PATTERNS = [
   /^Failed to load resource: (net::ERR_|the server responded with a status of 4)/,
   /Could not reach Cloud Firestore backend/,
+  /RPC_ERROR HTTP error has no status/,
 ];
 
 /** Returns an array that receives the console errors and uncaught exceptions of `context`. */
