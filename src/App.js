@@ -73,11 +73,18 @@ function SessionProvider({ userId, children }) {
   const [session] = useState(() => createSession({ userId, services }));
   const credentialVersion = useAuthState(state => state.credentialVersion);
   const requireSecondFactor = useAuthState(state => state.requireSecondFactor);
+  const handleAccountDeletion = useAuthState(
+    state => state.handleAccountDeletion,
+  );
 
   // A new credential restarts the listeners that the old one was denied.
   useEffect(
-    () => session.sync.startSync({ onAccessDenied: requireSecondFactor }),
-    [credentialVersion, requireSecondFactor, session],
+    () =>
+      session.sync.startSync({
+        onAccessDenied: requireSecondFactor,
+        onAccountDeleted: handleAccountDeletion,
+      }),
+    [credentialVersion, handleAccountDeletion, requireSecondFactor, session],
   );
   useEffect(() => startJobs(session), [session]);
 

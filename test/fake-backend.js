@@ -1,5 +1,6 @@
+/** What the Functions SDK throws when a request gets no response. */
 export function createNetworkError() {
-  return Object.assign(new Error('The request failed'), {
+  return Object.assign(new Error('internal [0]'), {
     code: 'functions/internal',
   });
 }

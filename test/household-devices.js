@@ -15,6 +15,7 @@ export async function createHouseholdDevices({
   memberClockSkewMs = 0,
 }) {
   let now = Date.UTC(2027, 0, 1);
+  let clockSkewMs = memberClockSkewMs;
   const getNow = () => (now += 1000);
   const server = createMemoryServer({ getNow });
   const access = { ownerIds: [OWNER_ID, MEMBER_ID] };
@@ -22,6 +23,12 @@ export async function createHouseholdDevices({
   await seedAccount(server, MEMBER_ID, { access, inventory: memberInventory });
   return {
     server,
+    advanceTime(durationMs) {
+      now += durationMs;
+    },
+    setMemberClockSkew(skewMs) {
+      clockSkewMs = skewMs;
+    },
     owner: await createSimulatedDevice({
       server,
       userId: OWNER_ID,
@@ -30,7 +37,7 @@ export async function createHouseholdDevices({
     member: await createSimulatedDevice({
       server,
       userId: MEMBER_ID,
-      getDeviceTime: () => getNow() + memberClockSkewMs,
+      getDeviceTime: () => getNow() + clockSkewMs,
     }),
   };
 }

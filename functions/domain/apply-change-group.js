@@ -2,6 +2,7 @@ import { canEditInventory } from './access.js';
 import { changeSchema } from './change-schema.js';
 import { MAX_BATCH_CHANGE_COUNT } from './changes.js';
 import {
+  checkCustomFieldConstraints,
   checkOrganizerConstraints,
   checkPhotoConstraints,
 } from './group-constraints.js';
@@ -48,12 +49,14 @@ function computeWrites(reader, group, context) {
     groupId: `${context.userId}_${group.queueId}_${group.sequence}`,
     userId: context.userId,
     timestamp: group.updatedAt,
+    commitTime: context.commitTime ?? group.updatedAt,
   };
   for (const change of group.changes.map(parseChange)) {
     CHANGE_HANDLERS[change.op](transaction, change);
   }
   checkOrganizerConstraints(transaction, context);
   checkPhotoConstraints(transaction);
+  checkCustomFieldConstraints(transaction);
   reconcileLayouts(transaction);
   return transaction.listWrites();
 }
@@ -65,7 +68,7 @@ function computeWrites(reader, group, context) {
  * @param reader One inventory, tombstones included: `getRecord(table, id)` and
  *   `listRecords(table, field?, value?)`.
  * @param group `{ queueId, sequence, updatedAt, changes }`
- * @param context `{ userId, role, organizerLimit }`
+ * @param context `{ userId, role, organizerLimit }`; the server adds `commitTime`
  * @returns `{ writes: [{ table, record }] }` or `{ refusal: { code, ...details } }`
  */
 export function applyChangeGroup(reader, group, context) {

@@ -1,7 +1,8 @@
 import { MAX_ITEM_PHOTO_COUNT } from './photos.js';
-import { requireEditableRecord } from './record-changes.js';
+import { checkItemIsActive } from './record-changes.js';
 import { isActive } from './records.js';
 import { RefusalError } from './refusals.js';
+import { MAX_CUSTOM_FIELD_COUNT } from './schemas.js';
 
 /** The records of `table` that the transaction created, deleted or restored. */
 function listAddedOrRemovedRecords(transaction, table) {
@@ -33,9 +34,18 @@ export function checkPhotoConstraints(transaction) {
   ).filter(isActive);
   for (const { itemId } of addedPhotos) {
     const photos = transaction.listRecords('itemPhotos', 'itemId', itemId);
-    requireEditableRecord(transaction, 'items', itemId);
+    checkItemIsActive(transaction, itemId);
     if (photos.filter(isActive).length > MAX_ITEM_PHOTO_COUNT) {
       throw new RefusalError('photo-limit');
+    }
+  }
+}
+
+export function checkCustomFieldConstraints(transaction) {
+  const items = transaction.listChangedRecords('items', ['customFields']);
+  for (const { customFields } of items) {
+    if (Object.keys(customFields).length > MAX_CUSTOM_FIELD_COUNT) {
+      throw new RefusalError('custom-field-limit');
     }
   }
 }

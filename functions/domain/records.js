@@ -1,3 +1,5 @@
+import { applyCustomFieldPatch } from './custom-fields.js';
+
 /** The tables that every device stores a copy of. */
 export const REPLICATED_TABLES = [
   'organizers',
@@ -28,20 +30,37 @@ export function createRecord(id, fields, timestamp) {
 }
 
 /**
- * Last writer wins per field, and a tie goes to `fields`. To keep records small,
- * `fieldTimestamps` holds only the fields written after `createdAt`.
+ * Last writer wins per field and per custom field, and a tie goes to `fields`. To keep
+ * records small, `fieldTimestamps` holds only the fields written after `createdAt`.
  */
 export function mergeFields(record, fields, timestamp) {
+  const fieldTimestamps = { ...record.fieldTimestamps };
+
+  function acceptNewerValues(values, keyPrefix = '') {
+    const acceptedValues = {};
+    for (const [name, value] of Object.entries(values)) {
+      if (
+        timestamp >= (fieldTimestamps[keyPrefix + name] ?? record.createdAt)
+      ) {
+        acceptedValues[name] = value;
+        fieldTimestamps[keyPrefix + name] = timestamp;
+      }
+    }
+    return acceptedValues;
+  }
+
+  const { customFields: patch, ...otherFields } = fields;
   const mergedRecord = {
     ...record,
+    ...acceptNewerValues(otherFields),
     updatedAt: Math.max(record.updatedAt, timestamp),
-    fieldTimestamps: { ...record.fieldTimestamps },
+    fieldTimestamps,
   };
-  for (const [name, value] of Object.entries(fields)) {
-    if (timestamp >= (record.fieldTimestamps?.[name] ?? record.createdAt)) {
-      mergedRecord[name] = value;
-      mergedRecord.fieldTimestamps[name] = timestamp;
-    }
+  if (patch) {
+    mergedRecord.customFields = applyCustomFieldPatch(
+      record.customFields,
+      acceptNewerValues(patch, 'customFields.'),
+    );
   }
   return mergedRecord;
 }

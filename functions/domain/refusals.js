@@ -1,6 +1,6 @@
-import { MAX_BATCH_CHANGE_COUNT } from './changes.js';
 import { MAX_ITEM_PHOTO_COUNT } from './photos.js';
 import { RETENTION_DAY_COUNT } from './records.js';
+import { MAX_CUSTOM_FIELD_COUNT } from './schemas.js';
 import { formatCount } from './text.js';
 
 /** Aborts a change group. `applyChangeGroup` catches it and returns `refusal`. */
@@ -32,6 +32,14 @@ const MESSAGE_FORMATTERS = {
   'organizer-limit': ({ organizerLimit }) =>
     `Your plan includes ${formatCount(organizerLimit, 'organizer')}. Upgrade or delete one to add another.`,
   'photo-limit': () => `An item can have up to ${MAX_ITEM_PHOTO_COUNT} photos.`,
+  'custom-field-limit': () =>
+    `An item can have up to ${MAX_CUSTOM_FIELD_COUNT} custom fields.`,
+  'record-deleted': ({ table }) =>
+    table === 'categories'
+      ? 'That category was deleted.'
+      : `That ${RECORD_NOUNS[table]} was deleted. It can be restored from Recently deleted.`,
+  'stock-not-found': () =>
+    'There was nothing left to move. It may have been moved or used on another device.',
   'record-not-found': ({ table }) =>
     `That ${RECORD_NOUNS[table]} no longer exists.`,
   'record-erased': ({ table }) =>
@@ -43,7 +51,7 @@ const MESSAGE_FORMATTERS = {
   'drawers-not-empty': ({ drawers }) =>
     `Move the items out of these drawers first: ${formatDrawerList(drawers)}.`,
   'too-many-changes': () =>
-    `Change up to ${MAX_BATCH_CHANGE_COUNT} things at a time.`,
+    'That’s too much to change at once. Try it in smaller steps.',
   'invalid-change': () => 'Some of the details are missing or not valid.',
 };
 

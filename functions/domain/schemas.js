@@ -69,12 +69,19 @@ export const customFieldTextSchema = createTextSchema(
   MAX_CUSTOM_FIELD_VALUE_LENGTH,
 );
 
-const customFieldsSchema = z
-  .record(customFieldNameSchema, z.union([customFieldTextSchema, z.number()]))
-  .refine(
-    fields => Object.keys(fields).length <= MAX_CUSTOM_FIELD_COUNT,
-    `Use ${MAX_CUSTOM_FIELD_COUNT} custom fields or fewer.`,
-  );
+// One patch can remove every custom field and add as many.
+const customFieldPatchSchema = z
+  .record(
+    customFieldNameSchema,
+    z.union([customFieldTextSchema, z.number(), z.null()]),
+  )
+  .refine(patch => Object.keys(patch).length <= 2 * MAX_CUSTOM_FIELD_COUNT);
+
+// The product database that a barcode lookup used; its license requires the credit.
+const productSourceSchema = z.strictObject({
+  name: createNameSchema(120),
+  url: createTextSchema(2000).regex(/^https?:\/\/\S+$/),
+});
 
 export const organizerFieldsSchema = z.strictObject({
   name: createNameSchema(MAX_ORGANIZER_NAME_LENGTH),
@@ -119,7 +126,8 @@ export const itemFieldsSchema = z.strictObject({
   minQuantity: quantitySchema.nullable(),
   expiresOn: dateSchema.nullable(),
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
-  customFields: customFieldsSchema,
+  customFields: customFieldPatchSchema,
+  productSource: productSourceSchema.nullable(),
 });
 
 export const itemPhotoFieldsSchema = z.strictObject({

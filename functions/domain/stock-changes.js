@@ -6,8 +6,12 @@ import {
   resolveSuccessor,
   writeQuantity,
 } from './placement-writes.js';
-import { requireEditableRecord } from './record-changes.js';
+import {
+  checkItemIsActive,
+  checkOrganizerIsNotDeleted,
+} from './record-changes.js';
 import { isActive } from './records.js';
+import { RefusalError } from './refusals.js';
 import {
   excludeNewerStock,
   getQuantityBeforeNextCount,
@@ -18,9 +22,14 @@ import {
 const KEEP_WHEN_EMPTY = { isActiveWhenEmpty: true };
 const REMOVE_WHEN_EMPTY = { isActiveWhenEmpty: false };
 
+/** A deleted organizer hides its active placements; new ones go to Unsorted. */
 function requirePlacement(transaction, itemId, drawerId) {
-  requireEditableRecord(transaction, 'items', itemId);
-  return resolvePlacement(transaction, itemId, drawerId);
+  checkItemIsActive(transaction, itemId);
+  const placement = resolvePlacement(transaction, itemId, drawerId);
+  if (isActive(placement)) {
+    checkOrganizerIsNotDeleted(transaction, drawerId);
+  }
+  return placement;
 }
 
 export function applyAdjustment(transaction, { itemId, drawerId, delta }) {
@@ -92,10 +101,16 @@ function writeMoveEntry(transaction, placement, fields, options) {
 
 export function applyMove(transaction, change) {
   const { itemId, fromDrawerId, toDrawerId, quantity } = change;
-  const source = requirePlacement(transaction, itemId, fromDrawerId);
+  checkItemIsActive(transaction, itemId);
+  const source = resolvePlacement(transaction, itemId, fromDrawerId);
   const availableQuantity = getAvailableQuantity(transaction, source);
-  if (availableQuantity === null || fromDrawerId === toDrawerId) {
+  const isAlreadyMoved =
+    availableQuantity === null && source.movedTo?.drawerId === toDrawerId;
+  if (isAlreadyMoved || fromDrawerId === toDrawerId) {
     return;
+  }
+  if (availableQuantity === null || (availableQuantity === 0 && quantity > 0)) {
+    throw new RefusalError('stock-not-found');
   }
   const movedQuantity = Math.min(quantity ?? Infinity, availableQuantity);
   writeMoveEntry(
@@ -106,7 +121,7 @@ export function applyMove(transaction, change) {
   );
   writeMoveEntry(
     transaction,
-    resolvePlacement(transaction, itemId, toDrawerId),
+    requirePlacement(transaction, itemId, toDrawerId),
     { delta: movedQuantity, otherDrawerId: fromDrawerId },
     KEEP_WHEN_EMPTY,
   );

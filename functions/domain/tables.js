@@ -47,6 +47,7 @@ export const EDITABLE_TABLES = {
       expiresOn: null,
       notes: null,
       customFields: {},
+      productSource: null,
     },
     immutableFields: [],
   },

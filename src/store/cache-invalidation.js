@@ -42,7 +42,10 @@ function listRecordsOfTable(writes, table) {
 function invalidateLayouts(inventory, { replica, writes }) {
   const drawers = listRecordsOfTable(writes, 'drawers');
   // A reverted drawer is no longer listed under its organizer.
-  drawers.forEach(drawer => inventory.cache.drawers.delete(drawer.id));
+  for (const { id } of drawers) {
+    inventory.cache.drawers.delete(id);
+    inventory.cache.drawerSummaries.delete(id);
+  }
   const organizerIds = new Set([
     ...listRecordsOfTable(writes, 'organizers').map(({ id }) => id),
     ...drawers.map(drawer => drawer.organizerId),

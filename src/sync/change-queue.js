@@ -3,7 +3,7 @@ import { MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
 import { getGroupKey } from './storage-keys.js';
 
 const ACKNOWLEDGED_INDEX_KEY = 'acknowledgedIndex';
-// Firestore rejects a commit above 10 MiB, and a slow upload must not time out.
+// A request must not time out on a slow connection.
 const MAX_BATCH_JSON_LENGTH = 250_000;
 
 /**
@@ -66,7 +66,7 @@ export function createChangeQueue(storage, storedGroups) {
     const removals = groups
       .filter(isRemoved)
       .map(group => ({ key: getGroupKey(group.index) }));
-    storage.writeAtomically(entries.concat(removals));
+    storage.journal.startWrite(entries.concat(removals));
     groups = groups.filter(group => !isRemoved(group));
   }
 
@@ -77,6 +77,7 @@ export function createChangeQueue(storage, storedGroups) {
     getNextBatch,
     acknowledgeBatch,
     removeAcknowledgedGroups,
+    getLastGroup: () => groups.at(-1),
     getPendingCount: () => lastIndex - acknowledgedIndex,
     listGroups: ownerId => groups.filter(group => group.ownerId === ownerId),
     listOwnerIds: () => [...new Set(groups.map(group => group.ownerId))],

@@ -33,11 +33,11 @@ function watchDocument(database, path, onData, onError = noop) {
 
 /**
  * Keeps the stored profile, plan and access current, and calls `requestSync`
- * when an accessible inventory changes. Returns the stop function.
+ * when an accessible inventory changes.
  */
 export function startDocumentListeners(
   { userId, state, replicas, clock },
-  { database, requestSync, onAccessDenied },
+  { database, remote, requestSync, onAccessDenied, onAccountDeleted },
 ) {
   let inventoryStopFunctions = [];
 
@@ -53,8 +53,8 @@ export function startDocumentListeners(
   }
 
   function handleAccess(access) {
-    // The document is missing once the account has been deleted.
     if (!access) {
+      onAccountDeleted();
       return;
     }
     if (!isEqual(access, state.store.getState().access)) {
@@ -66,6 +66,16 @@ export function startDocumentListeners(
       watchDocument(database, `inventories/${ownerId}`, requestSync),
     );
     requestSync();
+  }
+
+  /** Reads the document directly, because a listener can lag or stay silent. */
+  async function refreshAccess() {
+    const previousAccess = state.store.getState().access;
+    const access = await remote.getDocument(`access/${userId}`);
+    // A snapshot that arrived during the request may be the newer of the two.
+    if (state.store.getState().access === previousAccess) {
+      handleAccess(access);
+    }
   }
 
   function handleAccessError(error) {
@@ -84,6 +94,9 @@ export function startDocumentListeners(
       handleAccessError,
     ),
   ];
-  return () =>
-    stopFunctions.concat(inventoryStopFunctions).forEach(stop => stop());
+  return {
+    refreshAccess,
+    stopListeners: () =>
+      stopFunctions.concat(inventoryStopFunctions).forEach(stop => stop()),
+  };
 }

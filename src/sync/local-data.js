@@ -50,6 +50,9 @@ export function enqueueGroup(localData, { ownerId, description, changes }) {
     description,
     changes,
     updatedAt: getGroupTimestamp(replica, changes, clock.getTime()),
+    // The server stamps such a group on arrival. The groups behind it inherit
+    // the flag, because their own timestamps would lose against it.
+    isClockWrong: clock.isSetBack() || queue.getLastGroup()?.isClockWrong,
   });
   const organizerLimit = getOrganizerLimit(state.store.getState().plan);
   const { writes, refusal } = replica.evaluateGroup(group, organizerLimit);

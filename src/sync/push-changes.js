@@ -24,18 +24,20 @@ export async function pushQueue(localData, remote) {
   const { queue, state } = localData;
   let batch = queue.getNextBatch();
   while (batch.length > 0) {
-    const { refusals } = await commitChanges(localData, remote, {
+    const { refusals, lastSequence } = await commitChanges(localData, remote, {
       ownerId: batch[0].ownerId,
       queueId: batch[0].queueId,
-      groups: batch.map(({ sequence, updatedAt, changes }) => ({
+      groups: batch.map(({ sequence, updatedAt, isClockWrong, changes }) => ({
         sequence,
-        updatedAt,
+        updatedAt: isClockWrong ? null : updatedAt,
         changes,
       })),
     });
     // Refusals are stored first, so that an interruption cannot lose one.
     state.addRefusals(describeRefusals(batch, refusals));
-    queue.acknowledgeBatch(batch);
+    queue.acknowledgeBatch(
+      batch.filter(({ sequence }) => sequence <= lastSequence),
+    );
     state.store.setState({ pendingCount: queue.getPendingCount() });
     batch = queue.getNextBatch();
   }

@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 
 /**
- * The server calls of the sync loop. After `closeRemote` their responses are
- * rejected, so a late one cannot write to the storage of a signed-out user.
+ * Everything that the sync loop awaits. After `closeRemote` each call rejects,
+ * so a late response cannot write to the storage of a signed-out user.
  */
 export function openRemote({ backend, database }) {
   let isOpen = true;
@@ -18,6 +18,7 @@ export function openRemote({ backend, database }) {
     getDocument: database.getDocument,
     listDocuments: database.listDocuments,
     updateDocument: database.updateDocument,
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
   };
   const guardedCalls = mapValues(calls, call => async (...args) => {
     requireOpen();

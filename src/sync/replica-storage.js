@@ -17,6 +17,8 @@ export function createPullEntries(ownerId, { writes, cursor }) {
 }
 
 function purgeInventory(storage, ownerId) {
+  // A pull that is still being stored would write its records back.
+  storage.journal.finishWrite();
   // The cursor goes first: after an interruption it would cover missing records.
   storage.writeValue(getCursorKey(ownerId), undefined);
   storage

@@ -9,6 +9,7 @@ export function createSyncController(localData, services) {
   const { store } = localData.state;
   const currentShareIds = new Set();
   let loop = null;
+  let listeners = null;
 
   /** Resolves when the loop is idle. A failure shows in `failedAttemptCount`. */
   async function requestSync() {
@@ -21,26 +22,41 @@ export function createSyncController(localData, services) {
     return requestSync();
   }
 
-  /** For a sync that the user asked for: it rejects when the sync fails. */
-  async function syncEverything() {
-    await refreshShares();
-    const { isOnline, lastSyncError } = store.getState();
-    if (!isOnline) {
+  function requireOnline() {
+    if (!store.getState().isOnline) {
       throw Object.assign(new Error('The device is offline'), {
         code: 'unavailable',
       });
     }
+  }
+
+  /** Resolves only when the device holds everything that the user can access now. */
+  async function syncEverything() {
+    requireOnline();
+    await listeners.refreshAccess();
+    await refreshShares();
+    // The loop skips its pass when the connection has dropped meanwhile.
+    requireOnline();
+    const { lastSyncError } = store.getState();
     if (lastSyncError) {
       throw lastSyncError;
     }
   }
 
-  async function runPassWhenReady(remote) {
+  function clearSyncError() {
+    store.setState({ lastSyncError: null, failedAttemptCount: 0 });
+  }
+
+  async function runPassWhenOnline(remote) {
     const { isAccessConfirmed, isOnline } = store.getState();
-    if (isAccessConfirmed && isOnline) {
-      await runSyncPass(localData, remote, currentShareIds);
-      store.setState({ lastSyncError: null, failedAttemptCount: 0 });
+    if (!isOnline) {
+      return;
     }
+    if (!isAccessConfirmed) {
+      await listeners.refreshAccess();
+    }
+    await runSyncPass(localData, remote, currentShareIds);
+    clearSyncError();
   }
 
   function handleNetworkChange(isOnline) {
@@ -54,23 +70,27 @@ export function createSyncController(localData, services) {
     }
   }
 
-  function startSync({ onAccessDenied = noop } = {}) {
+  function startSync({ onAccessDenied = noop, onAccountDeleted = noop } = {}) {
     const remote = openRemote(services);
+    clearSyncError();
     loop = createSerialLoop({
-      runPass: () => runPassWhenReady(remote),
+      runPass: () => runPassWhenOnline(remote),
       onError: (lastSyncError, failedAttemptCount) =>
         store.setState({ lastSyncError, failedAttemptCount }),
+    });
+    listeners = startDocumentListeners(localData, {
+      database: services.database,
+      remote,
+      requestSync,
+      onAccessDenied,
+      onAccountDeleted,
     });
     const stopFunctions = [
       loop.stopLoop,
       remote.closeRemote,
       services.network.subscribe(handleNetworkChange),
       services.appState.subscribe(handleAppStateChange),
-      startDocumentListeners(localData, {
-        database: services.database,
-        requestSync,
-        onAccessDenied,
-      }),
+      listeners.stopListeners,
     ];
     return () => stopFunctions.forEach(stop => stop());
   }

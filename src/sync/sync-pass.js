@@ -2,12 +2,21 @@ import { pullRecords } from './pull-records.js';
 import { calibrateClock, pushPreferences, pushQueue } from './push-changes.js';
 import { getCursorKey } from './storage-keys.js';
 
+/** Lets the app handle touches between the pages of a large pull. */
+async function runJournalSteps(journal, remote) {
+  while (journal.hasPendingSteps()) {
+    journal.runNextStep();
+    await remote.yieldToEventLoop();
+  }
+}
+
 async function pullInventories({ storage, replicas }, remote) {
   for (const replica of replicas.listReplicas()) {
     if (replica.role !== 'guest') {
       const cursor = storage.readValue(getCursorKey(replica.ownerId)) ?? 0;
       const pull = await pullRecords(remote, replica.ownerId, cursor);
       replicas.storePull(replica, pull);
+      await runJournalSteps(storage.journal, remote);
     }
   }
 }

@@ -1,6 +1,7 @@
+import { openJournal } from './journal.js';
+
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
-const JOURNAL_KEY = 'journal';
 
 function getStorageId(userId) {
   return `user-${userId}`;
@@ -27,22 +28,6 @@ export function openUserStorage(services, userId) {
     }
   }
 
-  function applyJournal(entries) {
-    for (const { key, value } of entries) {
-      writeValue(key, value);
-    }
-    storage.remove(JOURNAL_KEY);
-  }
-
-  /**
-   * MMKV has no transactions, so the `{ key, value }` entries are first stored
-   * under one key. The next launch completes an interrupted write.
-   */
-  function writeAtomically(entries) {
-    writeValue(JOURNAL_KEY, entries);
-    applyJournal(entries);
-  }
-
   const storedVersion = readValue(FORMAT_VERSION_KEY);
   if (storedVersion === undefined) {
     writeValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
@@ -51,13 +36,16 @@ export function openUserStorage(services, userId) {
       `formatVersion must be ${FORMAT_VERSION}, received ${storedVersion}`,
     );
   }
-  applyJournal(readValue(JOURNAL_KEY) ?? []);
 
   return {
     listKeys: () => storage.getAllKeys(),
     readValue,
     writeValue,
-    writeAtomically,
+    journal: openJournal({
+      readValue,
+      writeValue,
+      hasKey: key => storage.getString(key) !== undefined,
+    }),
   };
 }
 

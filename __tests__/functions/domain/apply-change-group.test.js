@@ -7,11 +7,14 @@ import {
   getGroupTimestamp,
   MAX_BATCH_CHANGE_COUNT,
 } from '#domain/changes';
+import { createCustomFieldPatch } from '#domain/custom-fields';
 import { getPhotoUrl } from '#domain/photos';
+import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
 import {
   A1,
   buildAdjustment,
   buildCount,
+  buildMove,
   createDomainInventory,
   ITEM_ID,
 } from '../../../test/domain-inventory.js';
@@ -77,6 +80,46 @@ describe('fields', () => {
   });
 });
 
+describe('custom fields', () => {
+  const buildPatch = customFields => buildItemEdit({ customFields });
+
+  test('keeps concurrent edits of different custom fields', () => {
+    inventory.applyChanges(buildPatch({ Finish: 'Zinc' }));
+    inventory.applyChanges(buildPatch({ Pitch: 0.5 }), DELAYED);
+
+    expect(getItem().customFields).toEqual({ Finish: 'Zinc', Pitch: 0.5 });
+  });
+
+  test('keeps a removal over an earlier edit that arrives later', () => {
+    inventory.applyChanges(buildPatch({ Finish: 'Zinc', Pitch: 0.5 }));
+    inventory.applyChanges(buildPatch({ Finish: null }));
+    inventory.applyChanges(buildPatch({ Finish: 'Black' }), DELAYED);
+
+    expect(getItem().customFields).toEqual({ Pitch: 0.5 });
+  });
+
+  test('creates a patch of only the changed and removed fields', () => {
+    const patch = createCustomFieldPatch(
+      { Finish: 'Zinc', Pitch: 0.5, Grade: 8 },
+      { Coating: 'Zinc', Pitch: 0.5, Grade: 10 },
+    );
+
+    expect(patch).toEqual({ Finish: null, Coating: 'Zinc', Grade: 10 });
+  });
+
+  test('refuses a custom field above the limit', () => {
+    const entries = range(MAX_CUSTOM_FIELD_COUNT).map(index => [
+      `Field ${index}`,
+      1,
+    ]);
+    inventory.applyChanges(buildPatch(Object.fromEntries(entries)));
+
+    const refusal = inventory.applyChanges(buildPatch({ Finish: 'Zinc' }));
+
+    expect(refusal.code).toBe('custom-field-limit');
+  });
+});
+
 describe('validation', () => {
   test.each([
     ['a blank name', buildItemEdit({ name: '  ' })],
@@ -92,6 +135,10 @@ describe('validation', () => {
       buildItemEdit({ customFields: { '@type': 'a' } }),
     ],
     ['a nested custom field', buildItemEdit({ customFields: { size: [1] } })],
+    [
+      'a product source that is not a web address',
+      buildItemEdit({ productSource: { name: 'Shop', url: 'tel:5550100' } }),
+    ],
     ['a revision', buildItemEdit({ revision: 99 })],
     ['a descriptor', [createPhotoUpsert('photo-1', { descriptor: 'nut' })]],
     ['a photo author', [createPhotoUpsert('photo-1', { addedBy: 'user-2' })]],
@@ -138,10 +185,21 @@ describe('deletes', () => {
     inventory.applyChanges([createDelete('items', ITEM_ID)]);
   });
 
-  test('an edit changes the tombstone without restoring it', () => {
-    inventory.applyChanges(buildItemEdit({ notes: 'Brass' }));
+  test.each([
+    ['an edit', buildItemEdit({ notes: 'Brass' })],
+    ['a stock change', buildAdjustment(A1, 50)],
+    ['a new photo', [createPhotoUpsert('photo-1')]],
+  ])('%s of the deleted item is refused', (name, changes) => {
+    expect(inventory.applyChanges(changes)).toEqual({
+      code: 'record-deleted',
+      table: 'items',
+    });
+  });
 
-    expect(getItem()).toMatchObject({ notes: 'Brass', deletedAt: 3000 });
+  test('a second delete is not refused', () => {
+    const refusal = inventory.applyChanges([createDelete('items', ITEM_ID)]);
+
+    expect(refusal).toBeUndefined();
   });
 
   test('a restore wins over an earlier delete that arrives later', () => {
@@ -157,6 +215,23 @@ describe('deletes', () => {
     const refusal = inventory.applyChanges([createRestore('items', ITEM_ID)]);
 
     expect(refusal.code).toBe('record-erased');
+  });
+});
+
+test.each([
+  ['a rename', [createUpsert('organizers', ORGANIZER_ID, { name: 'Shed' })]],
+  ['a drawer label', [createUpsert('drawers', A1, { label: 'Nuts' })]],
+  ['an addition to a hidden placement', buildAdjustment(A1, 50)],
+  [
+    'a move onto a hidden placement',
+    [...buildCount(null, 5), ...buildMove(null, A1, 5)],
+  ],
+])('refuses %s in a deleted organizer', (name, changes) => {
+  inventory.applyChanges([createDelete('organizers', ORGANIZER_ID)]);
+
+  expect(inventory.applyChanges(changes)).toEqual({
+    code: 'record-deleted',
+    table: 'organizers',
   });
 });
 

@@ -134,11 +134,21 @@ describe('moveQuantity', () => {
     expect(inventory.getStock()).toEqual({ [A2]: 0 });
   });
 
-  test('creates no placement when the source was already moved', () => {
-    inventory.applyChanges(buildMove(A1, A2, null));
-    inventory.applyChanges(buildMove(A1, B1, null));
+  test.each([
+    ['moved elsewhere', buildMove(A1, A2, null)],
+    ['used up', buildAdjustment(A1, -10)],
+  ])('is refused when the stock was %s', (name, earlierChanges) => {
+    inventory.applyChanges(earlierChanges);
 
-    expect(inventory.getStock()).toEqual({ [A2]: 10 });
+    const refusal = inventory.applyChanges(buildMove(A1, B1, 4));
+
+    expect(refusal.code).toBe('stock-not-found');
+  });
+
+  test('is not refused when the stock is already in its destination', () => {
+    inventory.applyChanges(buildMove(A1, A2, null));
+
+    expect(inventory.applyChanges(buildMove(A1, A2, null))).toBeUndefined();
   });
 
   test('makes a late debit of the source follow the stock', () => {

@@ -1,4 +1,5 @@
-import { updateItem } from '../../../src/store/actions/items.js';
+import { deleteItems, updateItem } from '../../../src/store/actions/items.js';
+import { selectRecord } from '../../../src/store/selectors.js';
 import { createInventory } from '../../../test/factories.js';
 import { createHouseholdDevices } from '../../../test/household-devices.js';
 
@@ -50,6 +51,7 @@ test('keeps an edit visible when a pull finishes while it is pending', async () 
     );
     return listDocuments(...args);
   });
+  // The sync loop binds its database functions at launch.
   member.restartApp();
 
   await member.syncOnce();
@@ -58,4 +60,18 @@ test('keeps an edit visible when a pull finishes while it is pending', async () 
     name: 'Pending name',
     notes: 'Pulled notes',
   });
+});
+
+test('starts the retention period when a delete syncs, not when it was queued', async () => {
+  const { server, member, advanceTime } = await createHouseholdDevices({
+    inventory,
+  });
+  deleteItems(member.session, ['item-1']);
+  advanceTime(40 * DAY_MS);
+  const reconnectedAt = server.dependencies.getNow();
+
+  await member.syncOnce();
+
+  const item = selectRecord(member.session.inventory, 'items', 'item-1');
+  expect(item.deletedAt).toBeGreaterThan(reconnectedAt);
 });

@@ -183,3 +183,27 @@ test('applies a later decrement from a device whose clock is a day slow', async 
 
   expect(getTotal(member)).toBe(8);
 });
+
+test('applies a later decrement after the clock was set back offline', async () => {
+  const { owner, member, setMemberClockSkew } = await createDevices();
+  setMemberClockSkew(-DAY_MS);
+  countStock(owner, 20);
+  await owner.syncOnce();
+  adjustStock(member, -2);
+
+  await member.syncOnce();
+
+  expect(getTotal(member)).toBe(18);
+});
+
+test('keeps the order of a device’s edits when its clock is corrected between them', async () => {
+  const { member, setMemberClockSkew } = await createDevices();
+  setMemberClockSkew(-DAY_MS);
+  countStock(member, 20);
+  setMemberClockSkew(0);
+  adjustStock(member, -2);
+
+  await member.syncOnce();
+
+  expect(getTotal(member)).toBe(18);
+});

@@ -1,8 +1,17 @@
-import { createItem, updateItem } from '../../../src/store/actions/items.js';
+import {
+  createItem,
+  deleteItems,
+  updateItem,
+} from '../../../src/store/actions/items.js';
 import { createOrganizer } from '../../../src/store/actions/organizers.js';
+import { moveStock } from '../../../src/store/actions/stock.js';
 import { selectOrganizer } from '../../../src/store/selectors.js';
 import { adjustStock } from '../../../test/device-edits.js';
-import { createGridDrawers, createInventory } from '../../../test/factories.js';
+import {
+  createGridDrawers,
+  createInventory,
+  getDrawerId,
+} from '../../../test/factories.js';
 import {
   createHouseholdDevices,
   MEMBER_ID,
@@ -95,4 +104,26 @@ test('syncs a removed member’s own edit behind a refused one', async () => {
   expect(
     server.getDocument(`inventories/${MEMBER_ID}/items/own-item`).name,
   ).toBe('Accepted name');
+});
+
+test('moves the other items of a bulk move and reports the one that was deleted', async () => {
+  const { owner, member } = await createHouseholdDevices({
+    inventory: createInventory({ items: [{ name: 'Nut' }, { name: 'Bolt' }] }),
+  });
+  const moves = ['item-1', 'item-2'].map(itemId => ({
+    itemId,
+    fromDrawerId: getDrawerId('A1'),
+    toDrawerId: getDrawerId('B1'),
+    quantity: null,
+  }));
+  moveStock(member.session, moves);
+  deleteItems(owner.session, ['item-1']);
+  await owner.syncOnce();
+
+  await member.syncOnce();
+
+  expect(member.session.store.getState().refusals).toMatchObject([
+    { description: 'Move “Nut”', refusal: { code: 'record-deleted' } },
+  ]);
+  expect(member.getItem('item-2').placements[0].drawer.address).toBe('B1');
 });

@@ -1,7 +1,17 @@
-import { createUpsert, MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
-import { updateItem } from '../../../src/store/actions/items.js';
+import range from 'lodash/range.js';
+import {
+  createDelete,
+  createUpsert,
+  MAX_BATCH_CHANGE_COUNT,
+} from '#domain/changes';
+import { deleteItems, updateItem } from '../../../src/store/actions/items.js';
 import { updatePreferences } from '../../../src/store/actions/preferences.js';
-import { selectItem, selectOrganizers } from '../../../src/store/selectors.js';
+import { submitChanges } from '../../../src/store/actions/submit.js';
+import {
+  selectItem,
+  selectItemIds,
+  selectOrganizers,
+} from '../../../src/store/selectors.js';
 import { adjustStock } from '../../../test/device-edits.js';
 import { createInventory, ORGANIZER_ID } from '../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../test/fake-auth.js';
@@ -13,6 +23,7 @@ import {
   setAccess,
 } from '../../../test/server-accounts.js';
 import {
+  createTestServices,
   createTestSession,
   launchSession,
 } from '../../../test/test-session.js';
@@ -70,6 +81,45 @@ test('splits few but large changes into batches', async () => {
   await session.sync.requestSync();
 
   expect(services.backend.callFunction).toHaveBeenCalledTimes(2);
+});
+
+describe('changes that write more than one commit can hold', () => {
+  const customFields = Object.fromEntries(
+    range(50).map(index => [`Field ${index}`, 'x'.repeat(1000)]),
+  );
+  const largeInventory = createInventory({
+    items: range(70).map(() => ({ customFields })),
+  });
+
+  test('are committed in parts when they are separate groups', async () => {
+    const { session, services } = await createTestSession({
+      inventory: largeInventory,
+    });
+    services.backend.callFunction.mockClear();
+    deleteItems(session, selectItemIds(session.inventory));
+
+    await session.sync.requestSync();
+
+    expect(services.backend.callFunction).toHaveBeenCalledTimes(2);
+    expect(selectItemIds(session.inventory)).toEqual([]);
+  });
+
+  test('are refused when they are one group', async () => {
+    const { session } = await createTestSession({ inventory: largeInventory });
+    submitChanges(session, {
+      ownerId: session.userId,
+      changes: selectItemIds(session.inventory).map(id =>
+        createDelete('items', id),
+      ),
+    });
+
+    await session.sync.requestSync();
+
+    expect(session.store.getState()).toMatchObject({
+      pendingCount: 0,
+      refusals: [{ refusal: { code: 'too-many-changes' } }],
+    });
+  });
 });
 
 test('retries a failed push with backoff', async () => {
@@ -163,4 +213,39 @@ test.each([
   expect(
     JSON.stringify(storage.listKeys().map(storage.readValue)),
   ).not.toContain('Rivet');
+});
+
+describe('while the listeners deliver no snapshot', () => {
+  async function createServicesWithoutListeners() {
+    const server = createMemoryServer();
+    await seedAccount(server, 'other-user', { inventory });
+    await seedAccount(server, TEST_ACCOUNT.id);
+    const services = createTestServices({ server });
+    services.database.subscribeToDocument = () => jest.fn();
+    return { server, services };
+  }
+
+  test('syncEverything downloads a share that was added meanwhile', async () => {
+    const { server, services } = await createServicesWithoutListeners();
+    const { session } = launchSession(services);
+    await session.sync.requestSync();
+    setAccess(server, session.userId, GUEST_ACCESS);
+
+    await session.sync.syncEverything();
+
+    expect(selectOrganizers(session.inventory)).toMatchObject([
+      { role: 'guest' },
+    ]);
+  });
+
+  test('a failed first sync is reported', async () => {
+    const { services } = await createServicesWithoutListeners();
+    const error = createNetworkError();
+    jest.spyOn(services.database, 'getDocument').mockRejectedValue(error);
+    const { session } = launchSession(services);
+
+    await session.sync.requestSync();
+
+    expect(session.store.getState().lastSyncError).toBe(error);
+  });
 });

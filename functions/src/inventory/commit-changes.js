@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { canEditInventory, createDefaultAccess, getRole } from '#domain/access';
@@ -11,12 +12,15 @@ import { updateInventory } from './commit-writes.js';
 import { readInventory } from './read-inventory.js';
 
 const EMPTY_QUEUE_STATE = { lastSequence: 0, refusals: [] };
+// Firestore rejects a commit above 10 MiB, document names and index entries included.
+const MAX_COMMIT_BYTE_COUNT = 3_000_000;
 
 // Only the envelope is validated here. An invalid change or an oversized group
 // must become a refusal, because the app retries a thrown error without limit.
 const groupSchema = z.object({
   sequence: z.int().positive(),
-  updatedAt: z.number(),
+  // Null when the device's clock was known to be wrong.
+  updatedAt: z.number().nullable(),
   changes: z.array(z.unknown()),
 });
 
@@ -59,21 +63,32 @@ function prefetchRecords(reader, groups) {
   }
 }
 
+/** Stops before the group that would overfill the commit; the app sends the rest again. */
 function applyGroups(reader, groups, context) {
   if (canEditInventory(context.role)) {
     prefetchRecords(reader, groups);
   }
   const buffer = createWriteBuffer(reader);
   const refusals = [];
+  let totalByteCount = 0;
+  let lastSequence;
   for (const group of groups) {
-    const { writes, refusal } = applyChangeGroup(buffer, group, context);
+    const { sequence } = group;
+    const { writes = [], refusal } = applyChangeGroup(buffer, group, context);
+    const byteCount = Buffer.byteLength(JSON.stringify(writes));
     if (refusal) {
-      refusals.push({ sequence: group.sequence, ...refusal });
+      refusals.push({ sequence, ...refusal });
+    } else if (byteCount > MAX_COMMIT_BYTE_COUNT) {
+      refusals.push({ sequence, code: 'too-many-changes' });
+    } else if (totalByteCount + byteCount > MAX_COMMIT_BYTE_COUNT) {
+      break;
     } else {
+      totalByteCount += byteCount;
       writes.forEach(({ table, record }) => buffer.putRecord(table, record));
     }
+    lastSequence = sequence;
   }
-  return { writes: buffer.listWrites(), refusals };
+  return { writes: buffer.listWrites(), refusals, lastSequence };
 }
 
 async function attemptCommit(dependencies, userId, request, commit) {
@@ -96,14 +111,15 @@ async function attemptCommit(dependencies, userId, request, commit) {
     .map(group => ({
       ...group,
       queueId,
-      updatedAt: Math.min(group.updatedAt, now),
+      updatedAt: Math.min(group.updatedAt ?? now, now),
     }));
   const context = {
     userId,
     role: getRole(access, { userId, ownerId }),
     organizerLimit: getOrganizerLimit(getActivePlan(entitlement, now)),
+    commitTime: now,
   };
-  const { writes, refusals } = await readInventory(
+  const { writes, refusals, lastSequence } = await readInventory(
     documentStore,
     ownerId,
     reader => applyGroups(reader, newGroups, context),
@@ -114,7 +130,7 @@ async function attemptCommit(dependencies, userId, request, commit) {
     refusal => refusal.sequence >= groups[0]?.sequence,
   );
   const queueState = {
-    lastSequence: newGroups.at(-1)?.sequence ?? storedState.lastSequence,
+    lastSequence: lastSequence ?? storedState.lastSequence,
     refusals: [...unacknowledgedRefusals, ...refusals],
   };
   if (newGroups.length > 0 && canEditInventory(context.role)) {

@@ -6,7 +6,7 @@ const ERASED_FIELDS = {
   organizers: { name: '', photoUrl: null },
   drawers: { label: '', color: null, photoUrl: null },
   categories: { name: '' },
-  items: { ...EDITABLE_TABLES.items.defaults, name: '' },
+  items: { ...EDITABLE_TABLES.items.defaults, name: '', fieldTimestamps: {} },
   placements: { quantity: 0 },
   itemPhotos: {
     ...EDITABLE_TABLES.itemPhotos.defaults,

@@ -1,10 +1,5 @@
-import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import { enqueueGroup } from '../../sync/local-data.js';
 import { selectRecord } from '../selectors.js';
-
-// An edit has at most three changes, so this many fit one group.
-const MAX_GROUP_EDIT_COUNT = 100;
 
 function reportRefusal(session, refusal) {
   session.store.setState({ localRefusal: refusal });
@@ -75,17 +70,15 @@ export function submitRecordChanges(session, table, recordId, createGroup) {
 }
 
 /**
- * Submits one action on several items, `{ item, changes, undoChanges }` each,
- * in as few groups as their owners and the size limit allow.
+ * Submits one action on several items, `{ item, changes, undoChanges }` each.
+ * Each item is its own group, so that a refusal for one keeps the others.
  */
 export function submitItemEdits(session, verb, edits) {
-  const groups = Object.values(groupBy(edits, 'item.ownerId'))
-    .flatMap(ownerEdits => chunk(ownerEdits, MAX_GROUP_EDIT_COUNT))
-    .map(groupEdits => ({
-      ownerId: groupEdits[0].item.ownerId,
-      description: `${verb} ${groupEdits.map(({ item }) => `“${item.name}”`).join(', ')}`,
-      changes: groupEdits.flatMap(edit => edit.changes),
-      undoChanges: groupEdits.flatMap(edit => edit.undoChanges),
-    }));
+  const groups = edits.map(({ item, changes, undoChanges }) => ({
+    ownerId: item.ownerId,
+    description: `${verb} “${item.name}”`,
+    changes,
+    undoChanges,
+  }));
   return submitReversibleGroups(session, groups);
 }

@@ -20,8 +20,12 @@ import { addShare, readAccess } from '../../../../test/emulator-sharing.js';
 // The job covers every inventory, so the tests backdate deletes and leave its clock alone.
 const HOUR_MS = 60 * 60 * 1000;
 const CUTOFF = Date.now() - RETENTION_PERIOD_MS;
-const EXPIRED = { updatedAt: CUTOFF - HOUR_MS };
-const NOT_EXPIRED = { updatedAt: CUTOFF + HOUR_MS };
+const createBackdatedOptions = updatedAt => ({
+  updatedAt,
+  dependencies: createTestDependencies({ getNow: () => updatedAt }),
+});
+const EXPIRED = createBackdatedOptions(CUTOFF - HOUR_MS);
+const NOT_EXPIRED = createBackdatedOptions(CUTOFF + HOUR_MS);
 
 let user;
 let organizerId;
