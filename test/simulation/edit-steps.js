@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { createItem, updateItem } from '../../src/store/actions/items.js';
+import {
+  createItem,
+  deleteItems,
+  restoreItem,
+  updateItem,
+} from '../../src/store/actions/items.js';
 import { saveLayout } from '../../src/store/actions/organizers.js';
 import {
   adjustQuantity,
@@ -19,6 +24,7 @@ import { OWNER_ID } from '../household-devices.js';
 // enough stock never to reach 0, so its result is that of the edits in real time.
 export const MOVED_ITEM_ID = 'moved-item';
 export const COUNTED_ITEM_ID = 'counted-item';
+export const DELETED_ITEM_ID = 'deleted-item';
 const COUNTED_PLACEMENT = {
   itemId: COUNTED_ITEM_ID,
   drawerId: getDrawerId('B1'),
@@ -29,6 +35,7 @@ export const INITIAL_INVENTORY = createInventory({
   items: [
     { id: MOVED_ITEM_ID, name: 'Nut', stock: { A1: 30, A3: 20 } },
     { id: COUNTED_ITEM_ID, stock: { B1: 1000 } },
+    { id: DELETED_ITEM_ID, stock: { B2: 0 } },
   ],
 });
 
@@ -38,7 +45,9 @@ export function createExpectedState() {
     movedTotal: 50,
     countedTotal: 1000,
     name: 'Nut',
+    customFields: {},
     createdItems: [],
+    refusableAdditions: [],
     layoutChanges: [],
   };
 }
@@ -91,6 +100,40 @@ function renameItem(device, expected, { choice, amount }) {
   updateItem(device.session, MOVED_ITEM_ID, { name: expected.name });
 }
 
+function editCustomField(device, expected, { choice, amount }) {
+  const customFields = { [`Field ${choice % 3}`]: amount };
+  updateItem(device.session, MOVED_ITEM_ID, { customFields });
+  Object.assign(expected.customFields, customFields);
+}
+
+function getLastGroupIndex({ session }) {
+  return session.localData.queue.getLastGroup().index;
+}
+
+function toggleDeletion(device) {
+  if (device.getItem(DELETED_ITEM_ID)) {
+    deleteItems(device.session, [DELETED_ITEM_ID]);
+  } else {
+    restoreItem(device.session, DELETED_ITEM_ID);
+  }
+}
+
+/** Adds to the item that another device may have deleted. */
+function addRefusableStock(device, expected, { amount }) {
+  const { refusal } = adjustQuantity(device.session, {
+    itemId: DELETED_ITEM_ID,
+    drawerId: getDrawerId('B2'),
+    delta: amount,
+  });
+  if (!refusal) {
+    expected.refusableAdditions.push({
+      device,
+      index: getLastGroupIndex(device),
+      amount,
+    });
+  }
+}
+
 function addItem(device, expected, { choice, amount }) {
   const { itemId } = createItem(device.session, {
     ownerId: OWNER_ID,
@@ -109,8 +152,11 @@ function replaceDrawers(device, expected, oldDrawers, newDrawers) {
     .filter(drawer => !oldDrawers.includes(drawer))
     .concat(newDrawers.map(drawer => ({ ...drawer, label })));
   saveLayout(device.session, ORGANIZER_ID, { drawers }, organizer);
-  const { index } = device.session.localData.queue.listGroups(OWNER_ID).at(-1);
-  expected.layoutChanges.push({ device, index, label });
+  expected.layoutChanges.push({
+    device,
+    index: getLastGroupIndex(device),
+    label,
+  });
 }
 
 function mergeWithNextDrawer(device, expected, { choice }) {
@@ -142,6 +188,9 @@ export const editArbitrary = fc.constantFrom(
   takeStock,
   countStock,
   renameItem,
+  editCustomField,
+  toggleDeletion,
+  addRefusableStock,
   addItem,
   mergeWithNextDrawer,
   splitDrawer,
