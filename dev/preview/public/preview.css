@@ -67,6 +67,14 @@ body,
   padding-top: 47px !important;
 }
 
+/* A narrower phone has a plain status bar and no home bar. */
+@media (max-width: 374px) {
+  [style*='safe-area-inset-top'] {
+    padding-bottom: 0 !important;
+    padding-top: 20px !important;
+  }
+}
+
 /* A phone draws neither permanent scroll bars nor an outline around the focused text field. */
 * {
   scrollbar-width: none;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import union from 'lodash/union.js';
 import xor from 'lodash/xor.js';
-import { formatCount } from '#domain/text';
 import { Cabinet } from '../../canvas/cabinet.js';
 import { Button } from '../../common/button.js';
 import { Chip, ChipRow } from '../../common/chip.js';
@@ -39,7 +38,7 @@ export function DrawerSelectionSheet({
   return (
     <Sheet
       title="Choose drawers"
-      subtitle={`${formatCount(drawerIds.length, 'drawer')} chosen. Tap one, or drag across several.`}
+      subtitle={`${drawerIds.length} chosen. Tap or drag to change.`}
       isScrollable={false}
       footer={<Button label="Done" onPress={() => onClose()} />}
       onClose={onClose}

@@ -5,7 +5,7 @@ export const MM = INCH / 25.4;
 const LETTER_PAGE = { width: 8.5 * INCH, height: 11 * INCH };
 const A4_PAGE = { width: 210 * MM, height: 297 * MM };
 
-// Regions whose office paper is Letter, from the Unicode CLDR's measurement data.
+// Regions whose office paper is Letter.
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /**

@@ -33,7 +33,7 @@ function useLabelOutput({ job, fontBytes, fileName }) {
       onProgress: reportProgress,
     }).finally(() => setProgress(null));
 
-    // Leaving the screen cancels the job.
+    // The user may have left the screen during a long job.
     if (!navigation.isFocused()) {
       return;
     }

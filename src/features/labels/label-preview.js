@@ -12,8 +12,9 @@ import { getLabelFormat } from './label-formats.js';
 import { layOutLabels } from './label-layout.js';
 import { LabelPage } from './label-page.js';
 
-// Leaves the options visible below the page.
-const MAX_WINDOW_HEIGHT_RATIO = 0.48;
+// The header, the formats, the first two options and the footer stay visible with the page.
+const RESERVED_WINDOW_HEIGHT = 440;
+const MIN_PAGE_HEIGHT = 220;
 
 function EnlargedPageSheet({ title, pageProps, onClose }) {
   return (
@@ -35,7 +36,10 @@ function EnlargedPageSheet({ title, pageProps, onClose }) {
 export function LabelPreview({ job, font }) {
   const styles = useStyles();
   const { showOverlay } = useOverlays();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
+  const maxHeight = Math.max(
+    useWindowDimensions().height - RESERVED_WINDOW_HEIGHT,
+    MIN_PAGE_HEIGHT,
+  );
   const { pageSize, pages } = useMemo(
     () => layOutLabels({ ...job, font }),
     [job, font],

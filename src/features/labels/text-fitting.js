@@ -10,6 +10,9 @@ const FONT_SIZE_STEP = 0.25;
 const WRAP_SCALE = 0.75;
 const WORD_BREAK_SCALE = 0.5;
 
+// These scripts have no spaces, and a line may end after any of their characters.
+const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
+
 /** Joins consecutive `parts` with `separator` for as long as the line fits. */
 function joinIntoLines(parts, separator, fitsLine) {
   const lines = [];
@@ -73,8 +76,11 @@ export function fitText(text, box, font) {
     const fontSize = Math.min(singleLineFontSize, maxFontSize);
     return { lines: [singleLine], fontSize };
   }
+  const wordWidths = words
+    .filter(word => !UNSPACED_SCRIPT_PATTERN.test(word))
+    .map(font.measureText);
   const wrappedFontSize = clamp(
-    width / Math.max(...words.map(font.measureText)),
+    width / Math.max(0, ...wordWidths),
     Math.max(maxFontSize * WORD_BREAK_SCALE, MIN_FONT_SIZE),
     maxFontSize * WRAP_SCALE,
   );

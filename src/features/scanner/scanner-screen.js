@@ -37,7 +37,7 @@ export function ScannerScreen({ navigation }) {
     setIsPrompting(true);
     const isAccepted = await showConfirmation({
       title: 'Not in your inventory',
-      message: `No item has the barcode ${barcode}. Add it, and Drawerdex looks up its name.`,
+      message: `None of your items has the barcode ${barcode}. Add it, and Drawerdex looks up its name.`,
       confirmLabel: 'Add item',
       cancelLabel: 'Keep scanning',
     });

@@ -162,6 +162,12 @@ describe('text', () => {
     );
   });
 
+  test('wraps Chinese text between characters', () => {
+    const texts = listTexts({ drawerLabel: '不锈钢内六角螺丝和螺母' });
+
+    expect(texts.slice(0, 2)).toEqual(['不锈钢内六角螺丝', '和螺母']);
+  });
+
   test('truncates an organizer name that cannot fit a strip', () => {
     const texts = listTexts(
       { organizerName: 'WORKSHOP '.repeat(7) },

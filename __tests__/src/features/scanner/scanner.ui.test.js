@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createDrawerUrl } from '#domain/drawer-links';
+import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
 import {
   createInventory,
   getQrCode,
@@ -9,6 +10,9 @@ import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
 import { renderApp } from '../../../../test/render-app.js';
 import { seedAccount, setAccess } from '../../../../test/server-accounts.js';
+
+// A screen transition ends on a timer, which must not fire outside `act`.
+jest.useFakeTimers();
 
 const KNOWN_BARCODE = '0050000463916';
 const UNKNOWN_BARCODE = '4006381333931';
@@ -148,6 +152,28 @@ describe('drawer link', () => {
     expect(screen.queryByText('Adhesives')).not.toBeOnTheScreen();
 
     await app.user.press(await findButton(/^Unlock/));
+
+    expect(await findDrawerTitle()).toBeOnTheScreen();
+  });
+
+  test('opens the drawer after the second factor', async () => {
+    const responsesByAction = {
+      sendCode: { maskedEmail: 'r…@example.com', resendDelayMs: 0 },
+      verifyCode: { customToken: 'custom-token' },
+    };
+    const app = await renderApp({
+      inventory: INVENTORY,
+      functions: { accounts: ({ action }) => responsesByAction[action] },
+      prepareSession: ({ services }) =>
+        writeStoredSignIn(services, {
+          user: TEST_ACCOUNT,
+          isSecondFactorRequired: true,
+        }),
+    });
+    await openLink(app, LABEL_URL);
+    await screen.findByText(/^We sent a six-digit code/);
+
+    await app.user.paste(screen.getByLabelText('Six-digit code'), '123456');
 
     expect(await findDrawerTitle()).toBeOnTheScreen();
   });

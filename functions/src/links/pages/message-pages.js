@@ -37,7 +37,7 @@ export function renderDrawerPage(linkConfig) {
     message:
       'Get the app, sign in and scan the label again. Only its owner and the people they share with can see what’s inside.',
     actionsHtml: `${renderStoreLinks(linkConfig)}
-<p class="muted">Already have the app? Open it and tap Scan.</p>`,
+<p class="muted">Have the app? Open it and tap Scan.</p>`,
   });
 }
 

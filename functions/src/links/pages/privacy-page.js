@@ -23,7 +23,7 @@ export function renderPrivacyPage({
 <ul>
 <li><strong>Your account:</strong> your name, email address and settings. Firebase Authentication checks your password; we can’t read it.</li>
 <li><strong>Your inventory:</strong> organizers, drawers, items, and a history of who changed each quantity and when.</li>
-<li><strong>Your photos:</strong> only those you add. Location and camera details are removed on your phone first.</li>
+<li><strong>Your photos:</strong> those you add, and product pictures from barcode lookups. Location and camera details are removed on your phone first.</li>
 <li><strong>Sharing:</strong> your household, and the email addresses you invite.</li>
 <li><strong>Your plan:</strong> the subscription’s store reference and renewal date. We never see your payment details.</li>
 <li><strong>Usage counts:</strong> such as photo searches, to apply plan limits and prevent abuse. Our hosting also logs requests, with their IP address.</li>
