@@ -17,7 +17,7 @@ export function createAccountClient(overrides) {
   }
 
   async function requestCode(user, purpose) {
-    await callAction(user, 'sendCode', { purpose });
+    await callAction(user, 'sendCode', { purpose, isResend: true });
     return messages.at(-1).code;
   }
 

@@ -42,12 +42,15 @@ export function getResendDelayMs(challenge, { purpose, now }) {
   return Math.max(0, challenge.sentAt + RESEND_INTERVAL_MS - now);
 }
 
+export function isChallengeLive(challenge, { purpose, now }) {
+  return (
+    challenge?.purpose === purpose && now - challenge.sentAt < CODE_LIFETIME_MS
+  );
+}
+
 /** Returns null for the correct code, otherwise `{ failure }` and its details. */
 export function findCodeFailure(challenge, { purpose, code, now }) {
-  if (
-    challenge?.purpose !== purpose ||
-    now - challenge.sentAt >= CODE_LIFETIME_MS
-  ) {
+  if (!isChallengeLive(challenge, { purpose, now })) {
     return { failure: 'expired' };
   }
   if (challenge.remainingAttemptCount === 0) {

@@ -2,22 +2,24 @@ import { deleteBillingData } from '../billing/billing-accounts.js';
 import { requireSecondFactor } from '../common/caller.js';
 import { eraseInventoryMedia } from '../photos/erase-media.js';
 import { removeUserFromSharing } from '../sharing/remove-user.js';
+import { deleteAuthUser } from './auth-user.js';
 import { requireRecentPassword } from './password-claim.js';
 import { getSecondFactorReference } from './second-factor.js';
 
-async function deleteAuthUser(auth, userId) {
-  try {
-    await auth.deleteUser(userId);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') {
-      throw error;
-    }
-  }
+async function deleteUserData(dependencies, caller) {
+  const { firestore } = dependencies;
+  const { userId } = caller;
+  await removeUserFromSharing(dependencies, caller);
+  await eraseInventoryMedia(dependencies, userId);
+  await deleteBillingData(dependencies, userId);
+  await firestore.recursiveDelete(firestore.doc(`inventories/${userId}`));
+  await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
+  await firestore.doc(`searchUsage/${userId}`).delete();
 }
 
 /**
- * Every step is idempotent. Other users lose access first, so they cannot write
- * again; the second factor and the Auth user go last, so a retry can sign in.
+ * Every step is idempotent. The second factor protects the data until it is
+ * deleted, and the Auth user is deleted last, so that a retry can sign in.
  */
 export async function deleteAccount(dependencies, caller) {
   const { auth, firestore, getNow } = dependencies;
@@ -25,17 +27,14 @@ export async function deleteAccount(dependencies, caller) {
   requireSecondFactor(caller);
   requireRecentPassword(caller.token, getNow());
 
-  await removeUserFromSharing(dependencies, caller);
-  await eraseInventoryMedia(dependencies, userId);
-  await deleteBillingData(dependencies, userId);
-  await firestore.recursiveDelete(firestore.doc(`inventories/${userId}`));
-  await firestore.recursiveDelete(firestore.doc(`users/${userId}`));
+  await deleteUserData(dependencies, caller);
   await firestore
     .batch()
-    .delete(firestore.doc(`searchUsage/${userId}`))
     .delete(firestore.doc(`access/${userId}`))
     .delete(getSecondFactorReference(firestore, userId))
     .commit();
+  // The user's devices could write until the access document was deleted.
+  await deleteUserData(dependencies, caller);
   await deleteAuthUser(auth, userId);
   return {};
 }

@@ -15,7 +15,10 @@ const ACTIONS = {
     isSecondFactorOptional: true,
   },
   sendCode: {
-    schema: z.object({ purpose: purposeSchema }),
+    schema: z.object({
+      purpose: purposeSchema,
+      isResend: z.boolean().default(false),
+    }),
     handler: sendCode,
     isSecondFactorOptional: true,
   },

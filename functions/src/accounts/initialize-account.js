@@ -1,19 +1,8 @@
 import { createDefaultAccess } from '#domain/access';
 import { displayNameSchema } from '#domain/accounts';
 import { updateDocument } from '../common/compare-and-swap.js';
-import { createPasswordRequiredError } from './password-claim.js';
+import { readAuthUser } from './auth-user.js';
 import { createStarterCategories } from './starter-categories.js';
-
-// An ID token outlives its user by up to an hour and must not recreate the account.
-async function readAuthUser(auth, userId) {
-  const { users } = await auth.getUsers([{ uid: userId }]);
-  if (!users[0]?.email) {
-    throw createPasswordRequiredError(
-      `No Auth user with an email has uid=${userId}`,
-    );
-  }
-  return users[0];
-}
 
 function createProfile({ email, displayName }) {
   // An interrupted sign-up leaves the Auth user without a displayName.

@@ -3,10 +3,12 @@ import { requireSecondFactor } from '../common/caller.js';
 import { updateDocument } from '../common/compare-and-swap.js';
 import { consumeRateLimit } from '../common/rate-limit.js';
 import { createUserError } from '../common/user-error.js';
+import { readAuthUser } from './auth-user.js';
 import {
   createChallenge,
   findCodeFailure,
   getResendDelayMs,
+  isChallengeLive,
 } from './code-challenge.js';
 import { createCodeMail, maskEmail } from './code-mail.js';
 import {
@@ -45,20 +47,29 @@ function checkPurpose(caller, purpose) {
   }
 }
 
-/** Within the resend interval it sends nothing, and the last code stays valid. */
-export async function sendCode(dependencies, caller, { purpose }) {
+/**
+ * Replaces a live code only for `isResend`, after the resend interval. An app that
+ * restarts while the user reads the mail therefore does not invalidate the code.
+ */
+export async function sendCode(dependencies, caller, { purpose, isResend }) {
   checkPurpose(caller, purpose);
   const reference = getSecondFactorReference(
     dependencies.firestore,
     caller.userId,
   );
   const snapshot = await reference.get();
-  // A password alone can change the token's email, so only enrolment trusts it.
-  const email = purpose === 'enable' ? caller.email : snapshot.get('email');
+  // A password alone can change the Auth user's email, so only enrolment trusts it.
+  const { email } =
+    purpose === 'enable'
+      ? await readAuthUser(dependencies.auth, caller.userId)
+      : snapshot.data();
   const request = { purpose, email, now: dependencies.getNow() };
 
   let challenge = snapshot.get('challenge');
-  if (getResendDelayMs(challenge, request) === 0) {
+  const needsNewCode = isResend
+    ? getResendDelayMs(challenge, request) === 0
+    : !isChallengeLive(challenge, request);
+  if (needsNewCode) {
     await consumeRateLimit(dependencies, caller.userId, CODE_RATE_LIMIT);
     challenge = await mailChallenge(dependencies.mailer, request);
     await reference.set({ challenge }, { merge: true });

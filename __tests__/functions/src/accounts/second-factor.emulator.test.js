@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import { createAccountClient } from '../../../../test/account-client.js';
 import {
+  auth,
   commitAs,
   createTestEmail,
   createTestUser,
@@ -86,7 +87,9 @@ describe('with two-factor enabled', () => {
   });
 
   test('sends the code to the enrolled address after the email changes', async () => {
-    passwordUser.token.email = createTestEmail();
+    const email = createTestEmail();
+    await auth.updateUser(passwordUser.userId, { email });
+    passwordUser.token.email = email;
 
     await client.requestCode(passwordUser, 'sign-in');
 
@@ -162,10 +165,20 @@ describe('with two-factor enabled', () => {
 
     const response = await client.callAction(passwordUser, 'sendCode', {
       purpose: 'sign-in',
+      isResend: true,
     });
 
     expect(response.resendDelayMs).toBe(20_000);
     expect(client.messages).toHaveLength(2);
+  });
+
+  test('keeps a live code valid when a restarted app requests one', async () => {
+    const code = await client.requestCode(passwordUser, 'sign-in');
+    client.advanceClock(60_000);
+
+    await client.callAction(passwordUser, 'sendCode', { purpose: 'sign-in' });
+
+    expect(await verifyCode('sign-in', code)).toHaveProperty('customToken');
   });
 
   test('refuses the eleventh code in an hour', async () => {
