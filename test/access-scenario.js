@@ -1,4 +1,10 @@
-import { createTestUser, firestore, seedOrganizer } from './emulator.js';
+import { createDelete } from '#domain/changes';
+import {
+  commitAs,
+  createTestUser,
+  firestore,
+  seedOrganizer,
+} from './emulator.js';
 import {
   addMember,
   addShare,
@@ -40,6 +46,8 @@ export async function createAccessScenario() {
       Array.from({ length: 6 }, () => createTestUser({ plan: 'pro' })),
     );
   const { organizerId, drawerIds, itemId } = await seedOrganizer(owner);
+  const { organizerId: deletedOrganizerId } = await seedOrganizer(owner);
+  await commitAs(owner, [createDelete('organizers', deletedOrganizerId)]);
 
   const membershipId = await addMember(owner, member);
   await callSharing(owner, 'removeMembership', {
@@ -56,6 +64,7 @@ export async function createAccessScenario() {
   return {
     ownerId: owner.userId,
     organizerId,
+    deletedOrganizerId,
     drawerId: drawerIds[0],
     itemId,
     membershipId,

@@ -4,8 +4,10 @@ import difference from 'lodash/difference.js';
 import {
   createDelete,
   createQuantityAdjustment,
+  createRestore,
   createUpsert,
 } from '#domain/changes';
+import { getPhotoUrl } from '#domain/photos';
 import { testStore } from '../../dev/functions/stand-ins/test-store.js';
 import { createFunctions } from '../../functions/src/create-functions.js';
 import {
@@ -95,6 +97,30 @@ const ACCESS_TABLE = [
   createCommitRow('edit a label', HOUSEHOLD_ACTORS, ({ drawerId }) => [
     createUpsert('drawers', drawerId, { label: 'Nuts' }),
   ]),
+  createCommitRow('edit an item', HOUSEHOLD_ACTORS, ({ itemId }) => [
+    createUpsert('items', itemId, { name: 'M4 nut' }),
+  ]),
+  createCommitRow('add a photo', HOUSEHOLD_ACTORS, ({ itemId }) => [
+    createUpsert('itemPhotos', randomUUID(), {
+      itemId,
+      url: getPhotoUrl(randomUUID()),
+      position: 0,
+    }),
+  ]),
+  createCommitRow(
+    'rename an organizer',
+    HOUSEHOLD_ACTORS,
+    ({ organizerId }) => [
+      createUpsert('organizers', organizerId, { name: 'Garage cabinet' }),
+    ],
+  ),
+  createCommitRow(
+    'restore an organizer',
+    ['owner'],
+    ({ deletedOrganizerId }) => [
+      createRestore('organizers', deletedOrganizerId),
+    ],
+  ),
   createCommitRow(
     'create an organizer',
     ['owner'],
@@ -145,6 +171,12 @@ const ACCESS_TABLE = [
       title: 'to sign in',
       actors: [...HOUSEHOLD_ACTORS, ...PASSWORD_ONLY_ACTORS],
       getInput: () => ({ purpose: 'sign-in', code: '000000' }),
+    },
+    {
+      endpoint,
+      title: 'to enable',
+      actors: [...VERIFIED_OUTSIDERS, 'unverified'],
+      getInput: () => ({ purpose: 'enable', code: '000000' }),
     },
     {
       endpoint,

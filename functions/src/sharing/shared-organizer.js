@@ -30,6 +30,7 @@ const GUEST_FIELDS = {
     'expiresOn',
     'notes',
     'customFields',
+    'productSource',
   ],
   placements: ['itemId', 'drawerId', 'quantity'],
   itemPhotos: ['itemId', 'url', 'position', 'descriptor', 'descriptorStatus'],
