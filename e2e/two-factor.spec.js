@@ -1,11 +1,7 @@
 import { createInventory } from '../test/factories.js';
 import { waitForMail } from '../test/mail-inbox.js';
-import { openApp, setOffline } from './support/app.js';
+import { openApp, pressButton, setOffline } from './support/app.js';
 import { createUser, expect, test } from './support/fixtures.js';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function enterMailedCode(page, user, subject) {
   await expect(page.getByText('We sent a six-digit code')).toBeVisible();
@@ -16,9 +12,9 @@ async function enterMailedCode(page, user, subject) {
 
 async function enableTwoFactor(page, user) {
   await openApp(page, user);
-  await clickButton(page, 'Account');
-  await clickButton(page, /Two-factor sign-in/);
-  await clickButton(page, 'Turn on');
+  await pressButton(page, 'Account');
+  await pressButton(page, /Two-factor sign-in/);
+  await pressButton(page, 'Turn on');
   await enterMailedCode(page, user, /code to turn on/);
   await expect(
     page.getByRole('button', { name: 'Two-factor sign-in On' }),
@@ -36,41 +32,41 @@ test('asks another device for a code and then syncs its queued edit', async ({
   });
   const secondPage = await createDevice();
   await openApp(secondPage, user);
-  await clickButton(secondPage, /^Restock/);
-  await clickButton(secondPage, 'Add stock of M3 nut');
+  await pressButton(secondPage, /^Restock/);
+  await pressButton(secondPage, 'Add stock of M3 nut');
   await setOffline(secondPage, true);
   await secondPage.getByRole('textbox', { name: 'Quantity bought' }).fill('2');
-  await clickButton(secondPage, 'Add stock');
+  await pressButton(secondPage, 'Add stock');
 
   await enableTwoFactor(page, user);
   await setOffline(secondPage, false);
   await enterMailedCode(secondPage, user, /code to sign in/);
 
-  await clickButton(page, 'Back');
-  await clickButton(page, /^Restock/);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Restock/);
   await expect(page.getByText('6 of 10')).toBeVisible();
 });
 
 test('asks for the code after a password reset', async ({ page }) => {
   const user = await createUser({ inventory: createInventory() });
   await enableTwoFactor(page, user);
-  await clickButton(page, 'Sign out');
+  await pressButton(page, 'Sign out');
 
-  await clickButton(page, 'Forgot password?');
+  await pressButton(page, 'Forgot password?');
   await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
-  await clickButton(page, 'Send link');
+  await pressButton(page, 'Send link');
   const mail = await waitForMail({ to: user.email, subject: /^Reset/ });
   const resetPage = await page.context().newPage();
   await resetPage.goto(mail.text.trim());
   await resetPage.getByLabel('New password').fill('changed-password');
-  await clickButton(resetPage, 'Save');
+  await pressButton(resetPage, 'Save');
   await expect(resetPage.getByText('Password changed')).toBeVisible();
   await resetPage.close();
 
   await page
     .getByRole('textbox', { name: 'New password' })
     .fill('changed-password');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await enterMailedCode(page, user, /code to sign in/);
 
   await expect(

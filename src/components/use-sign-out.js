@@ -1,19 +1,18 @@
-import { formatCount } from '#domain/text';
 import { useOverlays } from '../common/use-overlays.js';
 import { useAuthState } from '../store/auth/auth-context.js';
-import { useSession } from '../store/hooks.js';
+import { useUnsyncedSummary } from './use-unsynced-summary.js';
 
-/** Returns a function that signs out, asking first if that discards edits. */
+/** Returns a function that signs out, asking first if that discards edits or photos. */
 export function useSignOut() {
-  const session = useSession();
   const signOut = useAuthState(state => state.signOut);
+  const unsyncedSummary = useUnsyncedSummary();
   const { showConfirmation } = useOverlays();
 
-  function confirmDiscard(pendingCount) {
+  function confirmDiscard() {
     return showConfirmation({
-      title: `${formatCount(pendingCount, 'change')} not synced`,
+      title: `${unsyncedSummary} not synced`,
       message:
-        'Signing out removes unsynced changes from this phone for good. To keep them, stay signed in until they have synced.',
+        'Signing out removes anything unsynced from this phone for good. To keep it, stay signed in until it has synced.',
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
       isDestructive: true,
@@ -21,8 +20,7 @@ export function useSignOut() {
   }
 
   return async function requestSignOut() {
-    const { pendingCount } = session.store.getState();
-    if (pendingCount === 0 || (await confirmDiscard(pendingCount))) {
+    if (!unsyncedSummary || (await confirmDiscard())) {
       await signOut();
     }
   };

@@ -11,7 +11,8 @@ import { SignInGate } from '../features/auth/sign-in-gate.js';
 import { ConnectionGate } from '../features/sync-status/connection-gate.js';
 import { SyncBanner } from '../features/sync-status/sync-banner.js';
 import { useRefusalNotices } from '../features/sync-status/use-refusal-notices.js';
-import { useSession, useSessionState } from '../store/hooks.js';
+import { useAccountTheme } from '../store/device-theme.js';
+import { useSession } from '../store/hooks.js';
 import { loadNavigationState, saveRoutes } from './route-persistence.js';
 import { RouteStack } from './route-stack.js';
 import { signedInRoutes } from './routes.js';
@@ -21,7 +22,7 @@ const SYNC_BANNER = <SyncBanner />;
 
 export function SignedInNavigator(pendingRouteProps) {
   const session = useSession();
-  const themePreference = useSessionState(state => state.profile.theme);
+  const themePreference = useAccountTheme();
   return (
     <ThemeProvider preference={themePreference}>
       {/* Restoring the route that failed would fail again. */}

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop.js';
 import { useDeferredValue, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { muteNotices } from '../../common/notices.js';
 import { OverlayProvider } from '../../common/overlay-host.js';
 import { ScreenBannerContext } from '../../common/screen.js';
 import { useBackHandler } from '../../common/use-back-handler.js';
@@ -24,7 +25,7 @@ export function ScreenCover({ cover, children }) {
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
-          <InputBlocker />
+          <InteractionBlocker />
           <ScreenBannerContext value={null}>
             <OverlayProvider>{cover}</OverlayProvider>
           </ScreenBannerContext>
@@ -34,14 +35,15 @@ export function ScreenCover({ cover, children }) {
   );
 }
 
-/** Keeps the keyboard and Android Back from reaching the covered screen. */
-function InputBlocker() {
+/** Disconnects the covered screen from the keyboard, Android Back and announcements. */
+function InteractionBlocker() {
   // The newest handler wins, and at launch the navigation container subscribes
   // after its children, so this one waits for a second render.
   const hasMounted = useDeferredValue(true, false);
   useBackHandler(hasMounted, noop);
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    return muteNotices();
   }, []);
   return null;
 }

@@ -13,15 +13,16 @@ import { useSharingAction } from './sharing-hooks.js';
 
 /**
  * Claims what was sent to the user's address before it was verified. The result
- * arrives through the access document, so one success per launch is enough.
+ * arrives through the access document, so one success per credential is enough.
  */
 function useInvitationClaim() {
   const { backend } = useServices();
   const isEmailVerified = useAuthState(state =>
     Boolean(state.user?.isEmailVerified),
   );
+  const credentialVersion = useAuthState(state => state.credentialVersion);
   useServerQuery({
-    queryKey: ['claimInvitations'],
+    queryKey: ['claimInvitations', credentialVersion],
     queryFn: () =>
       backend.callFunction('sharing', { action: 'claimInvitations' }),
     enabled: isEmailVerified,

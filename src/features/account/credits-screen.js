@@ -29,11 +29,19 @@ export function CreditsScreen() {
   );
 }
 
+// License files are wrapped at 80 columns, which is wider than a phone.
+function unwrapParagraphs(text) {
+  return text
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
 function LicenseSheet({ name, license, text, onClose }) {
   return (
     <Sheet title={name} subtitle={license} onClose={onClose}>
       <Text selectable variant="detail">
-        {text ?? `Used under the ${license} license.`}
+        {text ? unwrapParagraphs(text) : `Used under the ${license} license.`}
       </Text>
     </Sheet>
   );

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount } from '#domain/text';
 import { Button } from '../../common/button.js';
 import { Card } from '../../common/card.js';
 import { formatDateTime } from '../../common/formatting.js';
 import { showNotice } from '../../common/notices.js';
 import { Row } from '../../common/row.js';
+import { useUnsyncedSummary } from '../../components/use-unsynced-summary.js';
 import { getErrorMessage } from '../../store/error-messages.js';
 import { useSession, useSessionState } from '../../store/hooks.js';
 import { useServerMutation } from '../../store/server-hooks.js';
 
-function describeSyncStatus({
-  isOnline,
-  pendingCount,
-  failedAttemptCount,
-  hasSynced,
-}) {
-  if (pendingCount > 0) {
+function describeSyncStatus(
+  { isOnline, failedAttemptCount, hasSynced },
+  unsyncedSummary,
+) {
+  if (unsyncedSummary) {
     return {
       icon: 'cloud-sync-outline',
-      title: `${formatCount(pendingCount, 'change')} to sync`,
+      title: `${unsyncedSummary} to sync`,
       canRetry: true,
     };
   }
@@ -42,7 +40,10 @@ function describeSyncStatus({
 export function SyncCard() {
   const navigation = useNavigation();
   const { sync } = useSession();
-  const { icon, title, canRetry } = useSessionState(describeSyncStatus);
+  const unsyncedSummary = useUnsyncedSummary();
+  const { icon, title, canRetry } = useSessionState(state =>
+    describeSyncStatus(state, unsyncedSummary),
+  );
   const lastSyncAt = useSessionState(state => state.lastSyncAt);
   const refusalCount = useSessionState(state => state.refusals.length);
   const retry = useServerMutation({

@@ -1,13 +1,16 @@
 // The user can leave the app from a system sheet, which raises no further event.
 export const SYSTEM_SHEET_TIMEOUT_MS = 5 * 60_000;
 
-/** Calls `onLock` when the app enters the background, except for its own system sheets. */
-export function subscribeToLockEvents(appState, onLock) {
+/**
+ * Calls `onLock` when the user leaves the app. On Android the app's own system
+ * sheets also send it to the background; on iOS they at most make it inactive.
+ */
+export function subscribeToLockEvents({ appState, platform }, onLock) {
   let backgroundedAt = null;
 
   return appState.subscribe(state => {
     if (state === 'background') {
-      if (appState.isSystemSheetOpen()) {
+      if (platform === 'android' && appState.isSystemSheetOpen()) {
         backgroundedAt ??= Date.now();
       } else {
         onLock();

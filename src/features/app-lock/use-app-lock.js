@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useServices } from '../../common/services-context.js';
 import { useAuthState } from '../../store/auth/auth-context.js';
 import { useSessionState } from '../../store/hooks.js';
@@ -8,9 +9,12 @@ import { subscribeToLockEvents } from './lock-events.js';
 export function useAppLock() {
   const { appState, privacyScreen } = useServices();
   const isEnabled = useSessionState(state => state.profile.appLock);
+  const hasSynced = useSessionState(state => state.hasSynced);
   const isNewSignIn = useAuthState(state => state.isNewSignIn);
   const acknowledgeSignIn = useAuthState(state => state.acknowledgeSignIn);
-  const [lockCount, setLockCount] = useState(isEnabled && !isNewSignIn ? 1 : 0);
+  // The preference is unknown until the first sync, so earlier events count too.
+  const shouldCountEvents = isEnabled || !hasSynced;
+  const [lockCount, setLockCount] = useState(isNewSignIn ? 0 : 1);
   const unlockApp = useCallback(() => setLockCount(0), []);
 
   // A password entered just now exempts only the first mount from the lock.
@@ -19,18 +23,19 @@ export function useAppLock() {
   }, [acknowledgeSignIn]);
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!shouldCountEvents) {
+      unlockApp();
       return undefined;
     }
-    privacyScreen.setEnabled(true);
-    const unsubscribe = subscribeToLockEvents(appState, () =>
+    return subscribeToLockEvents({ appState, platform: Platform.OS }, () =>
       setLockCount(count => count + 1),
     );
-    return () => {
-      unsubscribe();
-      privacyScreen.setEnabled(false);
-    };
-  }, [appState, isEnabled, privacyScreen]);
+  }, [appState, shouldCountEvents, unlockApp]);
 
-  return { lockCount, unlockApp };
+  useEffect(() => {
+    privacyScreen.setEnabled(isEnabled);
+    return () => privacyScreen.setEnabled(false);
+  }, [isEnabled, privacyScreen]);
+
+  return { lockCount: isEnabled ? lockCount : 0, unlockApp };
 }

@@ -40,7 +40,6 @@ export function CodeField({ value, error, onChange }) {
           aria-label="Six-digit code"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           style={[StyleSheet.absoluteFill, styles.input]}
           value={value}
@@ -73,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   invalidBox: { borderColor: colors.danger },
   focusedBox: { borderWidth: 2, borderColor: colors.primary },
-  // iOS delivers no touches to a view whose opacity is 0.01 or less.
+  // iOS delivers no touches to a view whose opacity is 0.01 or less. The opacity
+  // also hides the caret: `caretHidden` would disable Android's Paste menu.
   input: { opacity: 0.02, color: colors.surface },
 }));

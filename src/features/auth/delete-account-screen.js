@@ -3,7 +3,6 @@ import { formatCount } from '#domain/text';
 import { Banner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { Card } from '../../common/card.js';
-import { showNotice } from '../../common/notices.js';
 import { Row } from '../../common/row.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { useServices } from '../../common/services-context.js';
@@ -72,7 +71,7 @@ export function DeleteAccountScreen({ navigation }) {
       <StepIntro
         icon="account-remove-outline"
         heading="This can’t be undone"
-        message={`Your ${recordSummary} are deleted, with their photos and history. Your shares end and you leave your household. Other members keep their own organizers.`}
+        message={`Your ${recordSummary} will be deleted, with their photos and history. Your shares end and you leave your household. Other members keep their own organizers.`}
       />
       <Card>
         <Row
@@ -124,7 +123,6 @@ function DeleteButton({ recordSummary }) {
   const { showConfirmation, showMessage } = useOverlays();
   const deletion = useServerMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => showNotice({ message: 'Your account was deleted' }),
     onError: error =>
       showMessage({
         title: 'Deleting didn’t finish',

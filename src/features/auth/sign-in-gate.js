@@ -13,7 +13,7 @@ export function SignInGate({ children }) {
   function renderCover() {
     if (isPasswordRequired) {
       return (
-        <PasswordScreen message="Your sign-in has ended. Enter your password to carry on. Your changes are safe on this phone." />
+        <PasswordScreen message="Your sign-in has ended. Enter your password to carry on. Your changes are safe on this phone. If you deleted this account, sign out to remove its data." />
       );
     }
     return isSecondFactorRequired ? <SecondFactorScreen /> : null;

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Banner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { SPACING } from '../../common/theme.js';
 import {
@@ -16,6 +17,7 @@ import { useAuthState } from '../../store/auth/auth-context.js';
 
 export function SignInScreen({ navigation }) {
   const signIn = useAuthState(state => state.signIn);
+  const wasAccountDeleted = useAuthState(state => state.wasAccountDeleted);
   const { form, submitForm } = useAuthForm({
     schema: signInFormSchema,
     defaultValues: { email: '', password: '' },
@@ -28,6 +30,13 @@ export function SignInScreen({ navigation }) {
 
   return (
     <BrandScreen>
+      {wasAccountDeleted && (
+        <Banner
+          isInset
+          icon="account-remove-outline"
+          message="Your account was deleted, and its data was removed from this phone."
+        />
+      )}
       <AuthFormError form={form} />
       <EmailField form={form} nextName="password" style={styles.firstField} />
       <PasswordField form={form} onSubmit={submitForm} />

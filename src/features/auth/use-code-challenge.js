@@ -23,8 +23,11 @@ export function useCodeChallenge({ purpose, onVerified }) {
   const [codeError, setCodeError] = useState(null);
 
   const delivery = useServerMutation({
-    async mutationFn() {
-      const { maskedEmail, resendDelayMs } = await sendCode(purpose);
+    async mutationFn({ isResend }) {
+      const { maskedEmail, resendDelayMs } = await sendCode({
+        purpose,
+        isResend,
+      });
       return { maskedEmail, resendAt: Date.now() + resendDelayMs };
     },
   });
@@ -43,7 +46,7 @@ export function useCodeChallenge({ purpose, onVerified }) {
 
   const { mutate: startDelivery } = delivery;
   useEffect(() => {
-    startDelivery();
+    startDelivery({ isResend: false });
   }, [startDelivery]);
 
   function submitCode(value) {
@@ -64,7 +67,7 @@ export function useCodeChallenge({ purpose, onVerified }) {
 
   function resendCode() {
     changeCode('');
-    startDelivery();
+    startDelivery({ isResend: true });
   }
 
   return {

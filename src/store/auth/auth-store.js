@@ -7,11 +7,12 @@ const SIGNED_OUT_STATE = {
   isSecondFactorRequired: false,
   isPasswordRequired: false,
   isNewSignIn: false,
+  hasRequestedDeletion: false,
 };
 
 /**
- * Holds the signed-in user. Only signOut and deleteAccount clear `user`, so a
- * revoked credential keeps the session and its queued changes.
+ * Holds the signed-in user. Only a sign-out or the account's deletion clears
+ * `user`, so a revoked credential keeps the session and its queued changes.
  * `credentialVersion` increments whenever the ID token's claims may have changed.
  */
 export function createAuthStore(services) {
@@ -22,6 +23,7 @@ export function createAuthStore(services) {
     ...SIGNED_OUT_STATE,
     ...readStoredSignIn(services),
     credentialVersion: 0,
+    wasAccountDeleted: false,
     signIn,
     signUp,
     signOut,
@@ -32,6 +34,7 @@ export function createAuthStore(services) {
     verifyCode,
     refreshEmailVerification,
     deleteAccount,
+    handleAccountDeletion,
     watchCredential,
   }));
   store.subscribe(state => writeStoredSignIn(services, state));
@@ -75,6 +78,7 @@ export function createAuthStore(services) {
       isSecondFactorRequired,
       isPasswordRequired: false,
       isNewSignIn: store.getState().user === null,
+      wasAccountDeleted: false,
     });
   }
 
@@ -119,8 +123,8 @@ export function createAuthStore(services) {
     }
   }
 
-  function sendCode(purpose) {
-    return callAccountAction('sendCode', { purpose });
+  function sendCode({ purpose, isResend }) {
+    return callAccountAction('sendCode', { purpose, isResend });
   }
 
   /** Resolves to `{ failure, remainingAttemptCount }`, or `{}` on success. */
@@ -148,15 +152,28 @@ export function createAuthStore(services) {
     return isEmailVerified;
   }
 
+  function signOutDeletedUser() {
+    store.setState({ wasAccountDeleted: true });
+    return signOut();
+  }
+
   function deleteAccount() {
+    store.setState({ hasRequestedDeletion: true });
     return changeCredential(async () => {
       await callAccountAction(
         'deleteAccount',
         {},
         { timeoutMs: ACCOUNT_DELETION_TIMEOUT_MS },
       );
-      await signOut();
+      await signOutDeletedUser();
     });
+  }
+
+  function handleAccountDeletion() {
+    // The requesting device keeps its token until the server confirms, for a retry.
+    if (!store.getState().hasRequestedDeletion) {
+      signOutDeletedUser();
+    }
   }
 
   function watchCredential() {

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import packageManifest from '../../../../package.json';
+import { THEMES } from '../../../../src/common/theme.js';
 import credits from '../../../../src/features/account/credits.json';
+import { addUploads } from '../../../../src/store/photos/photo-state.js';
 import { createInventory } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { renderApp } from '../../../../test/render-app.js';
@@ -26,6 +28,31 @@ test('saves the chosen theme to the account', async () => {
   await waitFor(() =>
     expect(server.getDocument(`users/${TEST_ACCOUNT.id}`).theme).toBe('dark'),
   );
+});
+
+test('keeps the chosen theme after a sign-out', async () => {
+  const { user } = await renderApp({
+    initialRoute,
+    profile: { theme: 'dark' },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByLabelText('Email')).toHaveStyle({
+    color: THEMES.dark.colors.text,
+  });
+});
+
+test('counts a photo that has not been uploaded', async () => {
+  await renderApp({
+    initialRoute,
+    prepareSession(session) {
+      session.services.simulate.setOnline(false);
+      addUploads(session, [{ photoUrl: 'media/photo-1' }]);
+    },
+  });
+
+  expect(screen.getByText('1 photo to sync')).toBeOnTheScreen();
 });
 
 test('opens the privacy policy on the link host', async () => {

@@ -1,15 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { showNotice } from '../../../../src/common/notices.js';
+import { clearUserStorage } from '../../../../src/sync/user-storage.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { renderApp } from '../../../../test/render-app.js';
 
 const LOCK_HEADING = 'Drawerdex is locked';
 
-async function renderAccount({ appLock = true, promptResult }) {
+async function renderAccount({ appLock = true, promptResult, ...options }) {
   const authenticate = jest.fn().mockResolvedValue(promptResult);
   const app = await renderApp({
     profile: { appLock },
     initialRoute: { name: 'Account' },
     services: { biometrics: { authenticate } },
+    ...options,
   });
   return { ...app, authenticate };
 }
@@ -24,6 +28,42 @@ test('hides the restored screen from screen readers at launch', async () => {
 
   expect(screen.getByText(LOCK_HEADING)).toBeOnTheScreen();
   expect(screen.queryByText('App lock')).not.toBeOnTheScreen();
+});
+
+test('announces no notice while locked', async () => {
+  await renderAccount({ promptResult: 'cancelled' });
+
+  await act(() => showNotice({ message: 'Imported “Bench cabinet”' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+describe('on a device that has never synced', () => {
+  const options = {
+    promptResult: 'cancelled',
+    prepareSession: ({ services, userId }) =>
+      clearUserStorage(services, userId),
+  };
+
+  test('locks when the preference arrives after a restart', async () => {
+    await renderAccount(options);
+
+    expect(await screen.findByText(LOCK_HEADING)).toBeOnTheScreen();
+  });
+
+  test('does not lock directly after the password was entered', async () => {
+    const { authenticate, user } = await renderAccount({
+      ...options,
+      isSignedIn: false,
+    });
+
+    await user.paste(screen.getByLabelText('Email'), TEST_ACCOUNT.email);
+    await user.paste(screen.getByLabelText('Password'), TEST_ACCOUNT.password);
+    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+
+    await screen.findByRole('button', { name: 'Create organizer' });
+    expect(authenticate).not.toHaveBeenCalled();
+  });
 });
 
 test('hides the app in the app switcher', async () => {

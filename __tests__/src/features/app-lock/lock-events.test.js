@@ -8,13 +8,14 @@ jest.useFakeTimers();
 
 function countLockEvents({
   state,
+  platform = 'android',
   isSystemSheetOpen = false,
   durationMs = 1000,
 }) {
   const { appState, simulate } = createFakeDeviceServices();
   appState.isSystemSheetOpen.mockReturnValue(isSystemSheetOpen);
   const onLock = jest.fn();
-  subscribeToLockEvents(appState, onLock);
+  subscribeToLockEvents({ appState, platform }, onLock);
   simulate.setAppState(state);
   jest.advanceTimersByTime(durationMs);
   simulate.setAppState('active');
@@ -33,6 +34,16 @@ test('does not lock for a system sheet that the app opened', () => {
   expect(
     countLockEvents({ state: 'background', isSystemSheetOpen: true }),
   ).toBe(0);
+});
+
+test('locks on iOS when the user leaves the app from a system sheet', () => {
+  expect(
+    countLockEvents({
+      state: 'background',
+      platform: 'ios',
+      isSystemSheetOpen: true,
+    }),
+  ).toBe(1);
 });
 
 test('locks when a system sheet stays open beyond the timeout', () => {

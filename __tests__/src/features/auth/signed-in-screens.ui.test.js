@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { updateItem } from '../../../../src/store/actions/items.js';
+import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
 import { createInventory } from '../../../../test/factories.js';
 import {
   createFakeAuth,
@@ -32,11 +33,15 @@ beforeEach(() => {
   };
 });
 
+function handleAccountsCall(data) {
+  return actions[data.action](data);
+}
+
 async function renderRoute(name, options) {
   ({ server, services, user } = await renderApp({
     initialRoute: name && { name },
     inventory: createInventory({ items: [{}, {}] }),
-    functions: { accounts: data => actions[data.action](data) },
+    functions: { accounts: handleAccountsCall },
     ...options,
   }));
 }
@@ -111,7 +116,10 @@ describe('two-factor setup', () => {
     await pressButton('Send a new code');
 
     await screen.findByText(/send a new code in \d+ s/);
-    expect(actions.sendCode).toHaveBeenCalledTimes(2);
+    expect(actions.sendCode.mock.calls).toMatchObject([
+      [{ isResend: false }],
+      [{ isResend: true }],
+    ]);
   });
 
   test('retries a failed delivery', async () => {
@@ -156,6 +164,26 @@ test('a revoked sign-in keeps queued edits and syncs them after the password', a
     ),
   );
   expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
+});
+
+test('repeats the invitation claim that was denied before the code', async () => {
+  const sharing = jest.fn().mockRejectedValue(new Error('permission-denied'));
+  await renderRoute(null, {
+    functions: { accounts: handleAccountsCall, sharing },
+    prepareSession: session =>
+      writeStoredSignIn(session.services, {
+        user: TEST_ACCOUNT,
+        isSecondFactorRequired: true,
+      }),
+  });
+  await screen.findByText(/^We sent a six-digit code/);
+  sharing.mockClear();
+
+  await enterCode(CODE);
+
+  await waitFor(() =>
+    expect(sharing).toHaveBeenCalledWith({ action: 'claimInvitations' }),
+  );
 });
 
 test('the verification card closes on return from opening the link', async () => {
@@ -205,6 +233,17 @@ describe('sign out', () => {
       expect(services.auth.signOut).toHaveBeenCalledTimes(expectedCallCount);
     },
   );
+});
+
+test('erases the stored data when another device deletes the account', async () => {
+  await renderRoute('Account');
+
+  await act(() => server.setDocument('access/user-1', null));
+
+  expect(
+    await screen.findByText(/^Your account was deleted/),
+  ).toBeOnTheScreen();
+  expect(services.openStorage('user-user-1').getAllKeys()).toEqual([]);
 });
 
 describe('account deletion', () => {

@@ -123,6 +123,17 @@ test('ignores the denial that enabling two-factor causes on this device', async 
   await verification;
 });
 
+test('stays signed in for a retry when its own deletion request fails', async () => {
+  const services = createSignedInServices();
+  services.backend.callFunction.mockRejectedValue(createNetworkError());
+  const store = launchStore(services);
+  await expect(store.getState().deleteAccount()).rejects.toThrow();
+
+  store.getState().handleAccountDeletion();
+
+  expect(store.getState().user).toMatchObject({ id: TEST_ACCOUNT.id });
+});
+
 test('launches signed out after a sign-out', async () => {
   const services = createSignedInServices();
   await launchStore(services).getState().signOut();
