@@ -13,6 +13,7 @@ import { SectionCaption } from '../../common/section-caption.js';
 import { Sheet } from '../../common/sheet.js';
 import { EmptyState } from '../../common/states.js';
 import { FormTextField } from '../../common/text-field.js';
+import { useDismissGuard } from '../../common/use-discard-guard.js';
 import { getDrawerTitle } from '../../components/drawer-names.js';
 import { ItemThumbnail } from '../../components/item-thumbnail.js';
 import { LocationLine } from '../../components/location-line.js';
@@ -76,12 +77,14 @@ function PurchaseForm({ item, onClose }) {
     },
   });
   const values = form.watch();
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const requestDismissal = useDismissGuard(isDirty, onClose);
 
   function getFieldProps(name) {
     return {
       value: values[name],
-      onChange: value => form.setValue(name, value, { shouldValidate: true }),
+      onChange: value =>
+        form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     };
   }
 
@@ -109,7 +112,7 @@ function PurchaseForm({ item, onClose }) {
           onPress={() => submitForm()}
         />
       }
-      onClose={onClose}
+      onClose={requestDismissal}
     >
       <FormTextField
         form={form}

@@ -1,21 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { emailSchema } from '#domain/accounts';
 import { Button } from '../../common/button.js';
 import { showNotice } from '../../common/notices.js';
 import { Sheet } from '../../common/sheet.js';
+import { useDismissGuard } from '../../common/use-discard-guard.js';
 import { EmailField } from '../../components/auth/credential-fields.js';
+import { emailFormSchema } from '../../components/auth/credential-schemas.js';
 import { useSharingRequest } from '../../components/sharing/sharing-hooks.js';
 import { getErrorMessage } from '../../store/error-messages.js';
 
-const resolver = zodResolver(z.object({ email: emailSchema }));
+const resolver = zodResolver(emailFormSchema);
 
 /** Asks for an address and sends `request` with it. A failure keeps the typed text. */
 export function EmailSheet({ title, message, submitLabel, request, onClose }) {
   const sendRequest = useSharingRequest();
   const form = useForm({ resolver, defaultValues: { email: '' } });
-  const { isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
+  const requestDismissal = useDismissGuard(isDirty, onClose);
 
   const submitForm = form.handleSubmit(async ({ email }) => {
     try {
@@ -35,7 +36,7 @@ export function EmailSheet({ title, message, submitLabel, request, onClose }) {
     <Sheet
       title={title}
       subtitle={message}
-      onClose={onClose}
+      onClose={requestDismissal}
       footer={
         <Button
           label={submitLabel}

@@ -51,6 +51,17 @@ async function updateAlerts(session, signal) {
   }
 
   const items = listMonitoredItems(session.inventory);
+  const shouldRequestPermission =
+    permission === 'undetermined' &&
+    items.length > 0 &&
+    appState.getState() === 'active';
+  if (shouldRequestPermission) {
+    if ((await requestAlertPermission(session)) !== 'undetermined') {
+      await updateAlerts(session, signal);
+    }
+    return;
+  }
+
   const newLowItems = recordLowItems(session, items);
   if (permission === 'granted') {
     const options = { now: Date.now(), shouldHideNames: profile.appLock };
@@ -63,18 +74,6 @@ async function updateAlerts(session, signal) {
       newLowItems.length > 0 &&
         notifications.show(createLowStockAlert(newLowItems, options)),
     ]);
-    return;
-  }
-
-  const shouldRequestPermission =
-    permission === 'undetermined' &&
-    items.length > 0 &&
-    appState.getState() === 'active';
-  if (
-    shouldRequestPermission &&
-    (await requestAlertPermission(session)) === 'granted'
-  ) {
-    await updateAlerts(session, signal);
   }
 }
 

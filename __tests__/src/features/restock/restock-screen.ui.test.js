@@ -73,6 +73,16 @@ test('adds the shortfall by default', async () => {
   expect(screen.getByText('Nothing to restock')).toBeOnTheScreen();
 });
 
+test('asks before discarding a typed quantity', async () => {
+  await renderItems([LOW_ITEM]);
+  await pressButton('Add stock of M3 nut');
+  await user.paste(screen.getByLabelText('Quantity bought'), '50');
+
+  await act(() => services.simulate.pressBack());
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('adding stock of a dated item', () => {
   beforeEach(async () => {
     await renderItems([{ name: 'Epoxy', expiresOn: getRelativeDate(-4) }]);

@@ -78,7 +78,19 @@ describe('Household', () => {
     );
   });
 
-  test('says so when the invitation’s mail was not sent', async () => {
+  test('asks before discarding a typed address', async () => {
+    const { services, user, pressButton } = await renderSharing({
+      initialRoute: HOUSEHOLD_ROUTE,
+    });
+    await pressButton('Invite by email');
+    await user.paste(screen.getByLabelText('Email'), 'olivia@');
+
+    await act(() => services.simulate.pressBack());
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('reports that the invitation’s mail was not sent', async () => {
     actions.inviteMember.mockReturnValue({ isMailSent: false });
 
     await sendInvitation('olivia@drawerdex.test');

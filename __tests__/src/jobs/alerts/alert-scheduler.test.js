@@ -160,6 +160,20 @@ describe('the low-stock alert', () => {
     ]);
   });
 
+  test('is shown for the minimum that caused the permission request', async () => {
+    const { notifications, session } = await startScheduler({
+      name: 'M3 nut',
+      stock: { A1: 7 },
+    });
+
+    updateItem(session, 'item-1', { minQuantity: 10 });
+    await runScheduler();
+
+    expect(notifications.show.mock.calls).toMatchObject([
+      [{ body: 'M3 nut: 7 of 10 left' }],
+    ]);
+  });
+
   test('is shown again after the item was restocked', async () => {
     const { notifications, session } = await startScheduler(STOCKED_ITEM);
 
