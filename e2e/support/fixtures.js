@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import { HOST } from '../../dev/config.js';
@@ -20,7 +20,7 @@ async function prepareContext(context) {
 /** Creates a unique account. `inventory` is a result of createInventory in test/factories.js. */
 export async function createUser({ inventory = [], ...account } = {}) {
   const user = await seedAccount({
-    email: `${randomUUID()}@drawerdex.test`,
+    email: `user-${randomBytes(4).toString('hex')}@drawerdex.test`,
     password: 'test-password',
     displayName: 'Test User',
     ...account,

@@ -14,8 +14,8 @@ const DETAIL_LEVELS = [
   { name: 'full', minWidth: 68, minHeight: 52 },
   { name: 'label', minWidth: 48, minHeight: 35 },
   { name: 'inline', minWidth: 96, minHeight: 17 },
-  { name: 'count', minWidth: 34, minHeight: 14 },
   { name: 'stackedCount', minWidth: 18, minHeight: 24 },
+  { name: 'count', minWidth: 34, minHeight: 14 },
   { name: 'address', minWidth: 17, minHeight: 12 },
   { name: 'none', minWidth: 0, minHeight: 0 },
 ];

@@ -1,7 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Row } from '../common/row.js';
 import { Text } from '../common/text.js';
 import { ItemThumbnail } from './item-thumbnail.js';
 import { hasStockAlert, StockBadges } from './stock-badges.js';
+
+// In a narrower window, a thumbnail would push `trailing` to a second line.
+const MIN_THUMBNAIL_WINDOW_WIDTH = 360;
 
 function DefaultDetail({ item }) {
   if (hasStockAlert(item)) {
@@ -18,13 +23,10 @@ function DefaultDetail({ item }) {
 }
 
 /** `children` replace the default detail: the stock badges, or else the brand. */
-export function ItemRow({
-  item,
-  title = item.name,
-  leading,
-  children,
-  ...rowProps
-}) {
+export function ItemRow({ item, title = item.name, children, ...rowProps }) {
+  const { width } = useWindowDimensions();
+  const hasThumbnail =
+    !rowProps.trailing || width >= MIN_THUMBNAIL_WINDOW_WIDTH;
   return (
     <Row
       {...rowProps}
@@ -33,12 +35,7 @@ export function ItemRow({
           {title}
         </Text>
       }
-      leading={
-        <>
-          {leading}
-          <ItemThumbnail item={item} />
-        </>
-      }
+      leading={hasThumbnail && <ItemThumbnail item={item} />}
     >
       {children ?? <DefaultDetail item={item} />}
     </Row>

@@ -14,10 +14,12 @@ const LOCATOR_SIZE = 46;
 /** A row that shows `drawer` in its cabinet. A `null` drawer is Unsorted. */
 export function LocationRow({
   drawer,
-  title = getDrawerTitle(drawer),
+  title,
   subtitle = drawer?.organizer.name ?? 'Not in a drawer yet',
   ...rowProps
 }) {
+  // The default title of a drawer without a label already holds its address.
+  const hasAddressTag = Boolean(drawer && (title || drawer.label));
   return (
     <Row
       {...rowProps}
@@ -34,9 +36,9 @@ export function LocationRow({
       }
       title={
         <View style={styles.titleLine}>
-          {drawer && <DrawerAddressTag address={drawer.address} />}
+          {hasAddressTag && <DrawerAddressTag address={drawer.address} />}
           <Text variant="title" style={styles.title}>
-            {title}
+            {title ?? getDrawerTitle(drawer)}
           </Text>
         </View>
       }

@@ -23,7 +23,7 @@ export function hasStockAlert(item) {
   return Boolean(item.isLow || item.expiryStatus);
 }
 
-export function LowStockBadge({ item }) {
+function LowStockBadge({ item }) {
   if (!item.isLow) {
     return null;
   }

@@ -5,7 +5,7 @@ import { useOverlays } from '../common/use-overlays.js';
 import { useDrawerPicker } from './drawer-picker.js';
 
 const CONTENTS_MESSAGE =
-  'If you delete the contents, an item that is in no other drawer stays in Unsorted with a count of 0.';
+  'Move the contents first, or delete them too. An item left in no drawer stays in Unsorted with a count of 0.';
 
 function ContentsDialog({ drawerCount, itemCount, note, onClose }) {
   const items = formatCount(itemCount, 'item');

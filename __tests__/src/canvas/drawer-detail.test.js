@@ -9,8 +9,8 @@ test.each([
   [81, 65, 'full'],
   [52, 38, 'label'],
   [160, 22, 'inline'],
-  [39, 27, 'count'],
-  [25, 25, 'stackedCount'],
+  [38, 38, 'stackedCount'],
+  [39, 20, 'count'],
   [20, 16, 'address'],
   [10, 10, 'none'],
 ])(

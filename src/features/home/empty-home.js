@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
@@ -7,20 +8,40 @@ import { Card } from '../../common/card.js';
 import { ScrollBody } from '../../common/screen.js';
 import { Text } from '../../common/text.js';
 import { SPACING } from '../../common/theme.js';
-import { useIsShortWindow } from '../../components/use-is-short-window.js';
 import { createOrganizer } from '../../store/actions/organizers.js';
 import { useSession } from '../../store/hooks.js';
 import { HomeCards } from './home-cards.js';
 import { SAMPLE_CABINET } from './sample-cabinet.js';
 
+const MIN_LOGO_WIDTH = 72;
+const MAX_LOGO_WIDTH = 160;
+const LOGO_MARGIN = 28;
+
+/** Takes only the height that the cards leave, so it never pushes them out of view. */
+function Illustration() {
+  const [height, setHeight] = useState(0);
+  const logoWidth = height - LOGO_MARGIN;
+  return (
+    <View
+      style={styles.illustration}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      {logoWidth >= MIN_LOGO_WIDTH && (
+        <View style={styles.logo}>
+          <CabinetLogo variant="blank" width={logoWidth} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function EmptyHome() {
   const navigation = useNavigation();
-  const isShortWindow = useIsShortWindow();
   return (
     <ScrollBody>
       <HomeCards />
       <View style={styles.introduction}>
-        {!isShortWindow && <CabinetLogo variant="blank" width={160} />}
+        <Illustration />
         <Card isPadded style={styles.card}>
           <Text role="heading" variant="heading" style={styles.text}>
             Map your first cabinet
@@ -69,14 +90,10 @@ export function EmptyHomeActions({ onCreateOrganizer }) {
 }
 
 const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-  },
+  introduction: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { flexGrow: 1, maxHeight: MAX_LOGO_WIDTH + LOGO_MARGIN },
+  logo: { position: 'absolute', alignSelf: 'center' },
   card: {
-    alignSelf: 'stretch',
     gap: SPACING.xs,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,

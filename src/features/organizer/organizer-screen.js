@@ -76,7 +76,7 @@ function MissingOrganizerScreen() {
     return (
       <UnavailableScreen
         title="Organizer"
-        heading="This organizer is no longer available"
+        heading="This organizer is not available"
       />
     );
   }

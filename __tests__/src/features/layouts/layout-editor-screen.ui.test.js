@@ -1,3 +1,4 @@
+import { DeviceEventEmitter } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDelete, createUpsert } from '#domain/changes';
@@ -97,6 +98,19 @@ test('Return in the label field selects the next drawer', async () => {
 
   expect(getButton('B1, Nuts, 0 items')).not.toBeSelected();
   expect(getButton(/^B2,/)).toBeSelected();
+});
+
+test('the size steppers make room for the cabinet while a label is typed', async () => {
+  const { user } = await renderEditor();
+  await pressButtons(user, /^B1,/);
+
+  await act(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', {
+      endCoordinates: { screenY: 500 },
+    }),
+  );
+
+  expect(screen.queryByLabelText('Increase Rows')).not.toBeOnTheScreen();
 });
 
 test('a color applies to the whole selection', async () => {

@@ -215,7 +215,7 @@ describe('a guest', () => {
     await act(() => setAccess(server, TEST_ACCOUNT.id, { shares: [] }));
 
     expect(
-      await screen.findByText('This organizer is no longer available'),
+      await screen.findByText('This organizer is not available'),
     ).toBeOnTheScreen();
   });
 });
