@@ -56,6 +56,10 @@ function visitMeasureTerms(tokens, index, visit) {
   if (token.hasDetachedUnit) {
     visit('word', token.unitText, token, token);
   }
+  // Keeps M3 among the results while only its letter is typed.
+  if (token.notation === 'thread') {
+    visit('word', 'm', token, token);
+  }
   if (token.unitText.includes('ohm')) {
     visit('word', 'ohm', token, token);
   }

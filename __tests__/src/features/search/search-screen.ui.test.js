@@ -34,6 +34,10 @@ function findButton(name) {
   return screen.findByRole('button', { name });
 }
 
+function findLayoutHandler(element) {
+  return element.props.onLayout ?? findLayoutHandler(element.parent);
+}
+
 test('lists the drawers and quantities of a result', async () => {
   await openSearch({ query: 'bolt' });
 
@@ -54,6 +58,17 @@ test('names the matched field when the name does not match', async () => {
   await openSearch({ query: 'blum' });
 
   expect(await screen.findByText('Brand: Blum')).toBeOnTheScreen();
+});
+
+// FlashList throws here without its patch.
+test('ignores a late layout event of a row that typing removed', async () => {
+  const user = await openSearch({ query: 'm4' });
+  const onLayout = findLayoutHandler(await findButton(/^Standoff/));
+  await user.paste(screen.getByRole('searchbox'), 'm4 bolt');
+
+  const event = { nativeEvent: { layout: { width: 400, height: 100 } } };
+
+  expect(() => onLayout(event)).not.toThrow();
 });
 
 test('opens the cabinet at the drawer that has stock', async () => {

@@ -112,6 +112,12 @@ test.each([
   expect(searchIds(createIndex([name]), query)).toEqual([name]);
 });
 
+test('finds a thread size by its letter beside words with that prefix', () => {
+  const index = createIndex(['Screw M4', 'Screw mix']);
+
+  expect(searchIds(index, 'screw m')).toContain('Screw M4');
+});
+
 test('reads a number as incomplete when its exact matches are not visible', () => {
   const index = createIndex(['Fuse 10 A', 'Capacitor 100nF']);
 
