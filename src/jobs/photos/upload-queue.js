@@ -2,6 +2,7 @@ import { createDelete } from '#domain/changes';
 import { submitChanges } from '../../store/actions/submit.js';
 import { uploadPhotoFile } from '../../store/photos/media-client.js';
 import { loadPhotoUri } from '../../store/photos/photo-files.js';
+import { selectPhotoUrls } from '../../store/photos/photo-selectors.js';
 import {
   clearUploadProgress,
   listUploads,
@@ -14,6 +15,16 @@ const UPLOAD_STEPS = [
   { variant: 'thumbnail', start: 0, length: 0.15 },
   { variant: 'full', start: 0.15, length: 0.85 },
 ];
+
+// Another device's record arrives before its photo has been uploaded.
+function isWaitingForSource({ inventory }, { photoUrl, sourceUrl }) {
+  const photoUrls = selectPhotoUrls(inventory);
+  return (
+    sourceUrl !== photoUrl &&
+    photoUrls.includes(sourceUrl) &&
+    photoUrls.includes(photoUrl)
+  );
+}
 
 // The source of a copied photo can be erased before the copy is uploaded.
 function deleteEmptyCopy(session, { ownerId, table, recordId }) {
@@ -30,6 +41,9 @@ async function sendUpload(session, upload) {
     onProgress(0);
     const uri = await loadPhotoUri(session, upload.photoUrl, variant);
     if (uri === null) {
+      if (isWaitingForSource(session, upload)) {
+        throw new Error(`sourceUrl ${upload.sourceUrl} has no file yet`);
+      }
       deleteEmptyCopy(session, upload);
       return;
     }

@@ -8,25 +8,28 @@ import { submitChanges } from '../actions/submit.js';
 import { selectItem } from '../selectors.js';
 import {
   addUploads,
+  getSourceUrl,
   listDraftPhotoUrls,
   removeDraftPhotoUrls,
+  removeUpload,
 } from './photo-state.js';
 
 // A URL belongs to one record, so another record's photo is copied to a new URL.
-function createUpload(session, sourceUrl, target) {
-  const isDraft = listDraftPhotoUrls(session).includes(sourceUrl);
-  const photoUrl = isDraft ? sourceUrl : getPhotoUrl(createUuid());
-  return { photoUrl, sourceUrl, ...target };
+function createUpload(session, url, target) {
+  const isDraft = listDraftPhotoUrls(session).includes(url);
+  const photoUrl = isDraft ? url : getPhotoUrl(createUuid());
+  return { photoUrl, sourceUrl: getSourceUrl(session, url), ...target };
 }
 
 function submitPhotoChanges(session, group, uploads) {
+  const photoUrls = uploads.map(upload => upload.photoUrl);
+  // Queued first, so that an interruption cannot leave a record without its upload.
+  addUploads(session, uploads);
   const result = submitChanges(session, group);
-  if (!result.refusal) {
-    addUploads(session, uploads);
-    removeDraftPhotoUrls(
-      session,
-      uploads.map(upload => upload.photoUrl),
-    );
+  if (result.refusal) {
+    photoUrls.forEach(photoUrl => removeUpload(session, photoUrl));
+  } else {
+    removeDraftPhotoUrls(session, photoUrls);
   }
   return result;
 }

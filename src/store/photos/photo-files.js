@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { getPhotoFileName, getPhotoUrl, PHOTO_VARIANTS } from '#domain/photos';
 import { downloadPhotoFile, openPhotoDirectory } from './media-client.js';
-import { addDraftPhotoUrl, listUploads } from './photo-state.js';
+import { addDraftPhotoUrl, getSourceUrl } from './photo-state.js';
 
 // The lower value is for fine textures, which exceed the limit at the first.
 const JPEG_QUALITIES = [78, 40];
@@ -58,14 +58,9 @@ function downloadOnce(session, photoUrl, variant) {
 
 /** Resolves to a local URI, or null when device and server lack the file. */
 export async function loadPhotoUri(session, photoUrl, variant) {
-  const upload = listUploads(session).find(
-    candidate => candidate.photoUrl === photoUrl,
-  );
-  if (upload && upload.sourceUrl !== photoUrl) {
-    return loadPhotoUri(session, upload.sourceUrl, variant);
-  }
+  const sourceUrl = getSourceUrl(session, photoUrl);
   const uri = await openPhotoDirectory(session).findUri(
-    getPhotoFileName(photoUrl, variant),
+    getPhotoFileName(sourceUrl, variant),
   );
-  return uri ?? downloadOnce(session, photoUrl, variant);
+  return uri ?? downloadOnce(session, sourceUrl, variant);
 }

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference.js';
+import find from 'lodash/find.js';
 import omit from 'lodash/omit.js';
 import { createStore } from 'zustand/vanilla';
 
@@ -43,6 +44,11 @@ export function removeDraftPhotoUrls(session, photoUrls) {
 
 export function listUploads(session) {
   return getLocalValue(session, UPLOADS_KEY) ?? [];
+}
+
+/** Returns the URL that names the files of `photoUrl`: its source, for a copy that is not uploaded yet. */
+export function getSourceUrl(session, photoUrl) {
+  return find(listUploads(session), { photoUrl })?.sourceUrl ?? photoUrl;
 }
 
 export function addUploads(session, uploads) {

@@ -160,6 +160,18 @@ describe('uploads', () => {
     );
   });
 
+  test('sends a copied photo whose source is uploaded later', async () => {
+    await startSessionWithStoredPhoto();
+    saveItemPhotos(session, 'item-2', [STORED_URL]);
+    await runJobs();
+
+    servePhoto(services, STORED_URL);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    const [{ url }] = selectItem(session.inventory, 'item-2').photos;
+    expect(listUploadedPaths()).toContain(`/${url}/full`);
+  });
+
   test('deletes a copied photo whose source has been erased', async () => {
     await startSession();
     saveItemPhotos(session, 'item-2', [STORED_URL]);

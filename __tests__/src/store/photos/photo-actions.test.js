@@ -121,3 +121,17 @@ test('copies the photo of another item to a new URL', () => {
     { photoUrl, sourceUrl: FIRST_URL },
   ]);
 });
+
+test('copies a copy that is not uploaded yet from the original files', () => {
+  saveItemPhotos(session, 'item-2', [FIRST_URL]);
+
+  saveItemPhotos(session, 'item-1', getPhotoUrls('item-2'));
+
+  expect(listUploads(session).at(-1).sourceUrl).toBe(FIRST_URL);
+});
+
+test('queues no upload for a refused save', () => {
+  saveItemPhotos(session, 'item-1', createPhotoUrls(4));
+
+  expect(listUploads(session)).toEqual([]);
+});

@@ -9,29 +9,33 @@ import { itemFormSchema } from './item-form-schema.js';
  * `baseValues` are the values that the form started from.
  */
 export function saveItem(session, { itemId, baseValues, values }) {
-  const result = itemId
-    ? submitItemChanges(session, { itemId, baseValues, values })
-    : createItem(session, {
-        ownerId: values.ownerId,
-        fields: itemFormSchema.parse(values),
-        placements: values.placements,
-      });
-  if (!result.refusal) {
-    const baseUrls = itemId ? baseValues.photoUrls : [];
-    saveItemPhotos(
-      session,
-      itemId ?? result.itemId,
-      values.photoUrls,
-      baseUrls,
-    );
-  }
-  return result;
+  return itemId
+    ? saveExistingItem(session, { itemId, baseValues, values })
+    : saveNewItem(session, values);
 }
 
-function submitItemChanges(session, { itemId, baseValues, values }) {
+function saveNewItem(session, values) {
+  const result = createItem(session, {
+    ownerId: values.ownerId,
+    fields: itemFormSchema.parse(values),
+    placements: values.placements,
+  });
+  return result.refusal
+    ? result
+    : saveItemPhotos(session, result.itemId, values.photoUrls);
+}
+
+// Photos are saved first: repeating that after a refusal changes nothing, unlike a quantity delta.
+function saveExistingItem(session, { itemId, baseValues, values }) {
+  const photoResult = saveItemPhotos(
+    session,
+    itemId,
+    values.photoUrls,
+    baseValues.photoUrls,
+  );
   const changes = createItemChanges(itemId, baseValues, values);
-  if (changes.length === 0) {
-    return {};
+  if (photoResult.refusal || changes.length === 0) {
+    return photoResult;
   }
   return submitRecordChanges(session, 'items', itemId, item => ({
     description: `Edit “${item.name}”`,
