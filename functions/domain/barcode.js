@@ -4,6 +4,9 @@ export const BARCODE_SYMBOLOGIES = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
 
 export const INVALID_BARCODE_MESSAGE = 'Not a valid barcode';
 
+// Copied text can include invisible format characters (Cf).
+const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}\u2212]/gu;
+
 function hasValidCheckDigit(digits) {
   const weightedSum = [...digits]
     .reverse()
@@ -44,7 +47,7 @@ function normalizeUpcE(digits) {
  * preferred, because EAN-8 codes that start with 0 are for in-store use only.
  */
 export function normalizeBarcode(text, symbology) {
-  const digits = text.normalize('NFKC').replace(/[\s\p{Pd}]/gu, '');
+  const digits = text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
   if (/^\d{12,13}$/.test(digits)) {
     return normalizeEan13(digits);
   }

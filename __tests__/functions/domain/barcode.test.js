@@ -34,12 +34,14 @@ test('rejects a UPC-E code that the scanner reports as EAN-8', () => {
   expect(normalizeBarcode('04252614', 'ean-8')).toBeNull();
 });
 
-test.each([' 0 50000 46391 6\n', '0-50000-46391-6', '0–50000–46391–6'])(
-  'ignores the separators in %j',
-  text => {
-    expect(normalizeBarcode(text)).toBe('0050000463916');
-  },
-);
+test.each([
+  ' 0 50000 46391 6\n',
+  '0-50000-46391-6',
+  '0–50000–46391–6',
+  '\u200e050000463916',
+])('ignores the separators in %j', text => {
+  expect(normalizeBarcode(text)).toBe('0050000463916');
+});
 
 test.each(['4006381333932', '050000463917', '96385075', '04963407'])(
   'rejects the wrong check digit in %s',

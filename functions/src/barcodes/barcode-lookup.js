@@ -46,7 +46,9 @@ export async function lookUpBarcode(dependencies, { userId }, { barcode }) {
 
   await consumeRateLimit(dependencies, userId, LOOKUP_RATE_LIMIT);
   const product = await findProduct(barcodeSource, barcode);
-  const expiresAt = getNow() + (product ? HIT_TTL_MS : MISS_TTL_MS);
-  await cacheReference.set({ product, expiresAt });
+  if (!product?.hasImageFailed) {
+    const expiresAt = getNow() + (product ? HIT_TTL_MS : MISS_TTL_MS);
+    await cacheReference.set({ product, expiresAt });
+  }
   return { product };
 }

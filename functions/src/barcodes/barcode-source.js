@@ -59,10 +59,18 @@ export function createBarcodeSource({
     if (result.id === 'product_not_found') {
       return null;
     }
+    // The name and brand are useful without the image, which another host serves.
+    const imageFields = await downloadImage(
+      product.image_front_url,
+      signal,
+    ).then(
+      imageBase64 => ({ imageBase64 }),
+      () => ({ imageBase64: null, hasImageFailed: true }),
+    );
     return {
       name: product.product_name?.trim() || null,
       brand: product.brands?.split(',')[0].trim() || null,
-      imageBase64: await downloadImage(product.image_front_url, signal),
+      ...imageFields,
       source: {
         name: sourceName,
         url: new URL(`/product/${barcode}`, response.url).href,

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
-import { barcodeInputSchema } from '#domain/barcode';
+import { itemFieldsSchema } from '#domain/schemas';
 import { createCallable } from '../common/callable.js';
 import { lookUpBarcode } from './barcode-lookup.js';
 
-const inputSchema = z.object({ barcode: barcodeInputSchema });
+// The app sends the stored form, in which eight digits are always EAN-8.
+const inputSchema = z.object({
+  barcode: itemFieldsSchema.shape.barcode.unwrap(),
+});
 
 export function createBarcodeFunctions(dependencies) {
   return {

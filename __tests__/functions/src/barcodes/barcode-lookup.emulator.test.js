@@ -74,6 +74,21 @@ test('does not cache a failure', async () => {
   expect(await lookUpBarcode(upcCode)).toEqual({ product: PRODUCT });
 });
 
+test('does not cache a product whose image failed to download', async () => {
+  findProduct.mockResolvedValueOnce({ ...PRODUCT, hasImageFailed: true });
+  await lookUpBarcode(upcCode);
+
+  expect(await lookUpBarcode(upcCode)).toEqual({ product: PRODUCT });
+});
+
+test('does not expand an EAN-8 code that is also valid as UPC-E', async () => {
+  findProduct.mockImplementation(async barcode => ({ name: barcode }));
+
+  expect(await lookUpBarcode('12345670')).toEqual({
+    product: { name: '12345670' },
+  });
+});
+
 test('makes no lookup for a wrong check digit', async () => {
   await expect(lookUpBarcode('050000463917')).rejects.toMatchObject({
     code: 'invalid-argument',

@@ -89,6 +89,15 @@ test.each([
   expect(await findProduct()).toMatchObject({ imageBase64: null });
 });
 
+test('returns the product when its image fails to download', async () => {
+  addImageReplies({ status: 503, body: '' });
+
+  expect(await findProduct()).toMatchObject({
+    imageBase64: null,
+    hasImageFailed: true,
+  });
+});
+
 test('returns null for an unknown product', async () => {
   server.replies.push({
     status: 404,
