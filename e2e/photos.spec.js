@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { firestore } from '../dev/emulator-admin.js';
 import { createInventory } from '../test/factories.js';
-import { openApp } from './support/app.js';
+import { chooseFile, getButton, openApp, pressButton } from './support/app.js';
 import { createUser, expect, test } from './support/fixtures.js';
 import { createPartImage } from './support/part-images.js';
 
@@ -12,16 +12,6 @@ const ITEMS = [
 ];
 const ITEM_SHAPES = ['ring', 'rod', 'disc'];
 const inventory = createInventory({ items: ITEMS });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function chooseImage(page, buttonName, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(file);
-}
 
 /** Returns an array that receives the data of each call to `functionName`. */
 function recordCalls(page, functionName) {
@@ -36,16 +26,16 @@ function recordCalls(page, functionName) {
 
 async function addItemPhoto(page, name, shape) {
   await page.getByRole('searchbox').fill(name);
-  await getButton(page, new RegExp(`^${name},`)).click();
-  await getButton(page, new RegExp(`^${name} `)).click();
-  await getButton(page, /^Edit/).click();
-  await chooseImage(page, 'Library', await createPartImage(shape));
+  await pressButton(page, new RegExp(`^${name},`));
+  await pressButton(page, new RegExp(`^${name} `));
+  await pressButton(page, /^Edit/);
+  await chooseFile(page, 'Library', await createPartImage(shape));
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, 'Find replacement')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Open drawer')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 }
 
 test(
@@ -54,17 +44,17 @@ test(
   async ({ page }) => {
     const lookups = recordCalls(page, 'lookUpBarcode');
     await openApp(page, await createUser({ inventory }));
-    await getButton(page, 'Add item').click();
-    await getButton(page, 'Barcode').click();
-    await getButton(page, 'Type it').click();
+    await pressButton(page, 'Add item');
+    await pressButton(page, 'Barcode');
+    await pressButton(page, 'Type it');
     const field = page.getByRole('textbox', { name: 'Barcode number' });
 
     await field.fill('050000463917');
-    await getButton(page, 'Look up').click();
+    await pressButton(page, 'Look up');
     await expect(page.getByText('Not a valid barcode')).toBeVisible();
 
     await field.fill('0 50000-46391 6');
-    await getButton(page, 'Look up').click();
+    await pressButton(page, 'Look up');
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
       'Wood glue 250 ml',
     );
@@ -77,20 +67,20 @@ test(
   { tag: '@check-6' },
   async ({ page }) => {
     await openApp(page, await createUser({ inventory }));
-    await getButton(page, 'Find an item').click();
+    await pressButton(page, 'Find an item');
 
-    await getButton(page, 'Photo search').click();
+    await pressButton(page, 'Photo search');
     await expect(
       page.getByRole('heading', { name: 'Search with a photo?' }),
     ).toBeVisible();
-    await getButton(page, 'No').click();
+    await pressButton(page, 'No');
 
     await page.getByRole('searchbox').fill('washer');
     await expect(getButton(page, /^Brass washer,/)).toBeVisible();
     await expect(getButton(page, /photo/i)).toHaveCount(0);
 
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Account').click();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Account');
     await expect(
       page.getByRole('switch', { name: 'Photo search' }),
     ).not.toBeChecked();
@@ -107,8 +97,8 @@ test(
     await usage.set({ userId: user.userId, month, count: 20 });
     await openApp(page, user);
 
-    await getButton(page, 'Search by photo').click();
-    await getButton(page, 'Yes, allow photo search').click();
+    await pressButton(page, 'Search by photo');
+    await pressButton(page, 'Yes, allow photo search');
 
     await expect(
       page.getByText('Upgrade for unlimited photo search'),
@@ -121,17 +111,17 @@ test(
 test('reaches the drawer of an item from a picture of it', async ({ page }) => {
   const calls = recordCalls(page, 'photoSearch');
   await openApp(page, await createUser({ inventory }));
-  await getButton(page, 'Find an item').click();
+  await pressButton(page, 'Find an item');
   for (const [index, { name }] of ITEMS.entries()) {
     await addItemPhoto(page, name, ITEM_SHAPES[index]);
   }
 
-  await getButton(page, 'Photo search').click();
-  await getButton(page, 'Yes, allow photo search').click();
+  await pressButton(page, 'Photo search');
+  await pressButton(page, 'Yes, allow photo search');
   await expect(getButton(page, 'Take photo')).toBeVisible();
   await expect(page.getByText(/^Getting .* ready/)).toBeHidden();
-  await getButton(page, 'Take photo').click();
-  await chooseImage(
+  await pressButton(page, 'Take photo');
+  await chooseFile(
     page,
     'Shutter',
     await createPartImage('rod', { scale: 0.7 }),
@@ -139,8 +129,8 @@ test('reaches the drawer of an item from a picture of it', async ({ page }) => {
 
   await expect(page.getByText('19 of 20 left this month')).toBeVisible();
   await expect(getButton(page, /% match/)).toHaveText([/Wall plug/]);
-  await getButton(page, /Drawer B2/).click();
-  await getButton(page, 'Open drawer').click();
+  await pressButton(page, /Drawer B2/);
+  await pressButton(page, 'Open drawer');
   await expect(page.getByRole('heading', { name: 'Drawer B2' })).toBeVisible();
 
   const { image } = calls.find(call => call.action === 'describeSearchPhoto');

@@ -22,8 +22,8 @@ export function Introduction() {
             Hold up a part
           </Text>
           <Text color="textMuted" style={styles.text}>
-            Take a picture of it to see which drawer has more. One part on a
-            plain background works best.
+            Take a picture of it to find its drawer. One part on a plain
+            background works best.
           </Text>
         </Card>
       </View>

@@ -1,31 +1,46 @@
 import deburr from 'lodash/deburr.js';
 import memoize from 'lodash/memoize.js';
+import without from 'lodash/without.js';
 import { stemmer } from 'stemmer';
 import { eng as englishStopWords } from 'stopword';
 
 const MAX_MATCH_COUNT = 10;
 const MIN_SCORE = 0.2;
 
+// The plurals whose Porter stem differs from that of their singular.
+const SINGULAR_BY_PLURAL = new Map([
+  ['dies', 'die'],
+  ['feet', 'foot'],
+  ['flies', 'fly'],
+  ['halves', 'half'],
+  ['knives', 'knife'],
+  ['leaves', 'leaf'],
+  ['lenses', 'lens'],
+  ['mice', 'mouse'],
+  ['shelves', 'shelf'],
+  ['teeth', 'tooth'],
+  ['ties', 'tie'],
+]);
+
+const getStem = memoize(word => stemmer(SINGULAR_BY_PLURAL.get(word) ?? word));
+
 // Words that descriptions use for any object.
 const GENERIC_WORDS =
-  'appears background color colored image item its looks no none object photo picture s shape shaped shows unknown used visible';
+  'appear background color colour image item look no none object photo picture s shape show unknown use visible';
 
-const STOP_WORDS = new Set([
-  // "can" is also a kind of object.
-  ...englishStopWords.filter(word => word !== 'can'),
-  ...GENERIC_WORDS.split(' '),
-]);
+// "can" is also a kind of object.
+const STOP_STEMS = new Set(
+  [...without(englishStopWords, 'can'), ...GENERIC_WORDS.split(' ')].map(
+    getStem,
+  ),
+);
 
 // Keeps markings such as "4.7k" and "1/4" in one piece.
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:[./]\d[\p{L}\p{N}]*)*/gu;
 
-const getStem = memoize(stemmer);
-
 function extractTerms(text) {
   const words = deburr(text).toLowerCase().match(WORD_PATTERN) ?? [];
-  return new Set(
-    words.filter(word => !STOP_WORDS.has(word)).map(word => getStem(word)),
-  );
+  return new Set(words.map(getStem).filter(stem => !STOP_STEMS.has(stem)));
 }
 
 function incrementCounts(counts, terms) {

@@ -33,6 +33,16 @@ export function PhotoSearchScreen() {
   const { isAvailable, remainingCount = null } = status.data ?? {};
   const hasSearch = !search.isIdle && search.data !== null;
 
+  function renderFooter() {
+    if (!blockedState) {
+      return (
+        <SourceButtons isDisabled={search.isPending} onPress={startSearch} />
+      );
+    }
+    // The results hide blockedState, as after the last search of the quota.
+    return hasSearch && <Button label="New search" onPress={search.reset} />;
+  }
+
   return (
     <Screen
       title="Photo search"
@@ -42,11 +52,7 @@ export function PhotoSearchScreen() {
       }
       hasPegboard={!hasSearch && !blockedState}
       toolbar={consent === 'granted' && isAvailable && <DescriptorBanners />}
-      footer={
-        !blockedState && (
-          <SourceButtons isDisabled={search.isPending} onPress={startSearch} />
-        )
-      }
+      footer={renderFooter()}
     >
       {hasSearch ? (
         <SearchResults search={search} />

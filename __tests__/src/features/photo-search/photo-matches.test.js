@@ -36,6 +36,25 @@ test('ignores plurals, case and stop words', () => {
   );
 });
 
+test.each([
+  ['ties', 'tie'],
+  ['knives', 'knife'],
+  ['lenses', 'lens'],
+  ['feet', 'foot'],
+])('matches the plural %j with %j', (description, descriptor) => {
+  expect(rankItemIds(description, [{ itemId: 'part', descriptor }])).toEqual([
+    'part',
+  ]);
+});
+
+test('ignores the inflections of a generic word', () => {
+  const photos = [
+    { itemId: 'beads', descriptor: 'beads in many colors and shapes' },
+  ];
+
+  expect(rankItemIds('fuses in many colors and shapes', photos)).toEqual([]);
+});
+
 test('treats "can" as a kind of object', () => {
   expect(rankItemIds('a can')).toEqual(['oil']);
 });

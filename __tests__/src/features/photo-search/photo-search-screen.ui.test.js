@@ -150,18 +150,34 @@ test('repeats a failed search with the same image', async () => {
   expect(await screen.findByText('100% match')).toBeOnTheScreen();
 });
 
-test('keeps the results of the last free search', async () => {
-  const app = await openPhotoSearch({ status: { remainingCount: 1 } });
-  await screen.findByText('1 of 20 left this month');
-  app.actions.getStatus.mockReturnValue({
-    isAvailable: true,
-    remainingCount: 0,
+describe('after the last free search', () => {
+  async function runLastSearch() {
+    const app = await openPhotoSearch({ status: { remainingCount: 1 } });
+    await screen.findByText('1 of 20 left this month');
+    app.actions.getStatus.mockReturnValue({
+      isAvailable: true,
+      remainingCount: 0,
+    });
+
+    await searchLibraryImage(app);
+
+    await screen.findByText('0 of 20 left this month');
+    return app;
+  }
+
+  test('keeps the results', async () => {
+    await runLastSearch();
+
+    expect(screen.getByText('100% match')).toBeOnTheScreen();
   });
 
-  await searchLibraryImage(app);
+  test('offers an upgrade for a new search', async () => {
+    const { user } = await runLastSearch();
 
-  await screen.findByText('0 of 20 left this month');
-  expect(screen.getByText('100% match')).toBeOnTheScreen();
+    await user.press(await findButton('New search'));
+
+    expect(await findButton('See plans')).toBeOnTheScreen();
+  });
 });
 
 test.each([
