@@ -19,7 +19,12 @@ export function Chip({ label, icon, isSelected = false, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="detailStrong" color={color}>
+      <Text
+        variant="detailStrong"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -47,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    maxWidth: 260,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 14,
     borderRadius: CHIP_HEIGHT,
@@ -58,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inverseSurface,
     backgroundColor: colors.inverseSurface,
   },
+  label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   insetRow: { marginHorizontal: -SPACING.lg },
   rowContent: {

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import uniq from 'lodash/uniq.js';
 import { ColorSwatch, SWATCH_SIZE } from './color-swatch.js';
@@ -36,26 +36,25 @@ export function ColorPicker({
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Color"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.picker}
-      contentContainerStyle={styles.swatches}
-    >
-      {SECTION_COLORS.map(({ name, hex }) => (
-        <ColorSwatch
-          key={hex}
-          color={hex}
-          label={name}
-          isSelected={hex === selectedColor}
-          onPress={() =>
-            onChange(isClearable && hex === selectedColor ? null : hex)
-          }
-        />
-      ))}
+    <View role="radiogroup" aria-label="Color" style={styles.picker}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.swatches}
+      >
+        {SECTION_COLORS.map(({ name, hex }) => (
+          <ColorSwatch
+            key={hex}
+            color={hex}
+            label={name}
+            isSelected={hex === selectedColor}
+            onPress={() =>
+              onChange(isClearable && hex === selectedColor ? null : hex)
+            }
+          />
+        ))}
+      </ScrollView>
       <ColorSwatch
         color={wheelColor}
         label="Custom color"
@@ -64,7 +63,7 @@ export function ColorPicker({
       >
         {!isCustomColor && <ColorWheelIcon />}
       </ColorSwatch>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -85,6 +84,6 @@ function ColorWheelIcon() {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 0, flexShrink: 0 },
+  picker: { flexDirection: 'row', gap: 6 },
   swatches: { flexGrow: 1, justifyContent: 'space-between', gap: 4 },
 });

@@ -23,7 +23,7 @@ export function KeyboardSafeView({ style, ...props }) {
 }
 
 /** Returns the window coordinate of the keyboard's top edge, or 0 while it is hidden. */
-function useKeyboardTop() {
+export function useKeyboardTop() {
   const [keyboardTop, setKeyboardTop] = useState(() =>
     Keyboard.isVisible() ? Keyboard.metrics().screenY : 0,
   );

@@ -27,6 +27,8 @@ const NOTICE_AREA_HEIGHT = 124;
 
 const offsetStore = createStore(() => ({ reservations: [], touchY: 0 }));
 
+let muteCount = 0;
+
 export function showNotice({ message, onUndo, action, tone = 'inverse' }) {
   const noticeAction = onUndo ? { label: 'Undo', onPress: onUndo } : action;
   const isLong = Boolean(noticeAction) || tone === 'danger';
@@ -37,7 +39,17 @@ export function showNotice({ message, onUndo, action, tone = 'inverse' }) {
     action: noticeAction,
     duration: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  if (muteCount === 0) {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
+/** Stops screen readers from announcing notices until the returned function is called. */
+export function muteNotices() {
+  muteCount += 1;
+  return () => {
+    muteCount -= 1;
+  };
 }
 
 export function hideNotice() {

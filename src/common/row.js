@@ -44,7 +44,10 @@ export function Row({
   const Container = props.onPress ? Touchable : View;
   return (
     <View style={styles.row}>
-      <Container style={styles.main} {...props}>
+      <Container
+        style={[styles.main, leading && styles.mainWithLeading]}
+        {...props}
+      >
         {leading}
         {icon && <Icon name={icon} color={iconColor} />}
         <View style={styles.texts}>
@@ -123,13 +126,14 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 192,
+    flexBasis: 128,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 48,
     padding: SPACING.md,
   },
+  mainWithLeading: { flexBasis: 192 },
   texts: { flex: 1, gap: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
   trailing: {

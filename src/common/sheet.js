@@ -115,6 +115,15 @@ function SheetHeading({ title, subtitle, leading }) {
 
 function useSheetMotion(onDismiss) {
   const offset = useEntryTransition(useWindowDimensions().height, 0);
+
+  // The sheet stays open when onDismiss asks a question and the user declines.
+  async function handleRelease() {
+    if (offset.get() > DISMISS_DISTANCE) {
+      await onDismiss();
+    }
+    offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+  }
+
   const gesture = usePanGesture({
     onUpdate: event => {
       'worklet';
@@ -122,11 +131,7 @@ function useSheetMotion(onDismiss) {
     },
     onDeactivate: () => {
       'worklet';
-      if (offset.get() > DISMISS_DISTANCE) {
-        scheduleOnRN(onDismiss);
-      } else {
-        offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-      }
+      scheduleOnRN(handleRelease);
     },
   });
   const offsetStyle = useAnimatedStyle(() => ({

@@ -1,6 +1,21 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useOverlays } from './use-overlays.js';
+import { OverlayContext } from './overlay-host.js';
+import { ConfirmationDialog } from './standard-dialogs.js';
+
+// useOverlays would be a circular import, through PromptDialog.
+function useDiscardConfirmation(dialogProps) {
+  const { showOverlay } = use(OverlayContext);
+  return () =>
+    showOverlay(ConfirmationDialog, {
+      title: 'Discard your changes?',
+      message: 'What you changed here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+      ...dialogProps,
+    });
+}
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Returns a function
@@ -11,19 +26,8 @@ export function useDiscardGuard(
   { onDiscard, ...dialogProps } = {},
 ) {
   const navigation = useNavigation();
-  const { showConfirmation } = useOverlays();
+  const confirmDiscard = useDiscardConfirmation(dialogProps);
   const isExitAllowedRef = useRef(false);
-
-  function confirmDiscard() {
-    return showConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you changed here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-      ...dialogProps,
-    });
-  }
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isExitAllowedRef.current) {
@@ -36,5 +40,15 @@ export function useDiscardGuard(
 
   return function allowExit() {
     isExitAllowedRef.current = true;
+  };
+}
+
+/** Returns an `onClose` for a Sheet or Dialog that asks first while `hasChanges` is true. */
+export function useDismissGuard(hasChanges, onClose) {
+  const confirmDiscard = useDiscardConfirmation();
+  return async function requestDismissal() {
+    if (!hasChanges || (await confirmDiscard())) {
+      onClose();
+    }
   };
 }

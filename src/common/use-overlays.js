@@ -1,11 +1,8 @@
 import { use, useMemo } from 'react';
 import { ActionSheet } from './action-sheet.js';
 import { OverlayContext } from './overlay-host.js';
-import {
-  ConfirmationDialog,
-  MessageDialog,
-  PromptDialog,
-} from './standard-dialogs.js';
+import { PromptDialog } from './prompt-dialog.js';
+import { ConfirmationDialog, MessageDialog } from './standard-dialogs.js';
 
 /** Each show function returns a promise that resolves when its overlay closes. */
 export function useOverlays() {

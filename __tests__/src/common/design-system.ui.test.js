@@ -145,6 +145,32 @@ describe('Stepper', () => {
   );
 });
 
+describe('prompt dialog', () => {
+  async function openPrompt(text) {
+    const { user } = await renderComponent(<Stepper label="Nuts" value={4} />);
+    await user.press(getButton('Nuts: 4'));
+    await user.paste(screen.getByLabelText('Count'), text);
+    return user;
+  }
+
+  test('closes on a dismissal when the text is unchanged', async () => {
+    const user = await openPrompt('4');
+
+    await user.press(getButton('Dismiss'));
+
+    expect(getButton('Nuts: 4')).toBeOnTheScreen();
+  });
+
+  test('discards changed text after a confirmation', async () => {
+    const user = await openPrompt('250');
+
+    await user.press(getButton('Dismiss'));
+    await user.press(getButton('Discard'));
+
+    expect(getButton('Nuts: 4')).toBeOnTheScreen();
+  });
+});
+
 describe('confirmation dialog', () => {
   function DeleteButton({ onResult }) {
     const { showConfirmation } = useOverlays();

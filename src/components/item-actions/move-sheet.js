@@ -4,7 +4,6 @@ import { formatCount } from '#domain/text';
 import { Button, ButtonRow } from '../../common/button.js';
 import { Card } from '../../common/card.js';
 import { formatNumber } from '../../common/formatting.js';
-import { Icon } from '../../common/icon.js';
 import { CardList } from '../../common/list.js';
 import { Row } from '../../common/row.js';
 import { Sheet } from '../../common/sheet.js';
@@ -85,11 +84,7 @@ function MoveRow({ entry: { itemId, name, quantity }, selection, onChange }) {
           ? `Leaves ${formatNumber(quantity - movedQuantity)} here`
           : `${formatNumber(quantity)} here`
       }
-      leading={
-        <Icon
-          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        />
-      }
+      icon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
       onPress={() =>
         isSelected
           ? onChange(omit(selection, itemId))

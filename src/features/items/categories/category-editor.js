@@ -9,6 +9,7 @@ import { ColorPicker } from '../../../common/color-picker.js';
 import { IconTile } from '../../../common/icon-tile.js';
 import { Sheet } from '../../../common/sheet.js';
 import { FormTextField } from '../../../common/text-field.js';
+import { useDismissGuard } from '../../../common/use-discard-guard.js';
 import { showResultNotice } from '../../../components/item-actions/result-notice.js';
 import {
   createCategory,
@@ -45,6 +46,7 @@ export function CategoryEditor({ ownerId, category, onClose }) {
     resolver: zodResolver(createFormSchema(otherCategories)),
   });
   const [color, icon] = form.watch(['color', 'icon']);
+  const requestDismissal = useDismissGuard(form.formState.isDirty, onClose);
 
   const submitForm = form.handleSubmit(fields => {
     const result = category
@@ -71,7 +73,7 @@ export function CategoryEditor({ ownerId, category, onClose }) {
     <Sheet
       title={category ? 'Edit category' : 'New category'}
       leading={<IconTile icon={icon} color={color} size={44} />}
-      onClose={onClose}
+      onClose={requestDismissal}
       footer={
         <ButtonRow>
           {category && (
@@ -89,13 +91,13 @@ export function CategoryEditor({ ownerId, category, onClose }) {
       />
       <ColorPicker
         value={color}
-        onChange={value => form.setValue('color', value)}
+        onChange={value => form.setValue('color', value, { shouldDirty: true })}
         recentColors={recentColors}
         onRecentColorsChange={setRecentColors}
       />
       <IconPicker
         value={icon}
-        onChange={value => form.setValue('icon', value)}
+        onChange={value => form.setValue('icon', value, { shouldDirty: true })}
       />
     </Sheet>
   );
