@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../common/card.js';
 import { IconButton } from '../../common/icon-button.js';
 import { Row } from '../../common/row.js';
-import { useServices } from '../../common/services-context.js';
 import { Text } from '../../common/text.js';
 import { getErrorMessage } from '../../store/error-messages.js';
 import { useSession } from '../../store/hooks.js';
 import { selectItemByBarcode } from '../../store/photos/photo-selectors.js';
 import { ItemRow } from '../item-row.js';
+import { ProductSourceRow } from './product-source-row.js';
 
 function getStatusText(lookup) {
   if (lookup?.isPending) {
@@ -24,15 +24,13 @@ function getStatusText(lookup) {
 }
 
 /** `lookup` is the mutation that looked `barcode` up, or null when none did. */
-export function BarcodeCard({ barcode, itemId, lookup, onRemove }) {
+export function BarcodeCard({ barcode, source, itemId, lookup, onRemove }) {
   const navigation = useNavigation();
-  const { links } = useServices();
   const { inventory } = useSession();
   const existingItem = useMemo(
     () => selectItemByBarcode(inventory, barcode, itemId),
     [inventory, barcode, itemId],
   );
-  const source = lookup?.data?.source;
 
   return (
     <Card>
@@ -58,15 +56,7 @@ export function BarcodeCard({ barcode, itemId, lookup, onRemove }) {
           onPress={() => lookup.mutate(barcode)}
         />
       )}
-      {source && (
-        <Row
-          role="link"
-          icon="open-in-new"
-          tone="primary"
-          title={`Details from ${source.name}`}
-          onPress={() => links.openUrl(source.url)}
-        />
-      )}
+      {source && <ProductSourceRow source={source} />}
       {existingItem && (
         <ItemRow
           hasChevron

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { showNotice } from '../../common/notices.js';
 import { useOverlays } from '../../common/use-overlays.js';
 import { adjustQuantity } from '../../store/actions/stock.js';
 import { useSession } from '../../store/hooks.js';
 import { selectItemByBarcode } from '../../store/photos/photo-selectors.js';
 import { selectDrawer } from '../../store/selectors.js';
+import { showResultNotice } from '../item-actions/result-notice.js';
 import { ItemThumbnail } from '../item-thumbnail.js';
 import { BarcodeOverlay } from './barcode-overlay.js';
 
@@ -16,14 +16,10 @@ export function useAddItemByBarcode() {
   const { showActionSheet, showOverlay } = useOverlays();
 
   function incrementQuantity(item, drawerId) {
-    const { refusal, undo } = adjustQuantity(session, {
-      itemId: item.id,
-      drawerId,
-      delta: 1,
-    });
-    if (!refusal) {
-      showNotice({ message: `Added 1 of ${item.name}`, onUndo: undo });
-    }
+    showResultNotice(
+      adjustQuantity(session, { itemId: item.id, drawerId, delta: 1 }),
+      `Added 1 of ${item.name}`,
+    );
   }
 
   function offerExistingItem(item, drawerId, onCreate) {

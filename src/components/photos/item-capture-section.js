@@ -33,14 +33,14 @@ function useDraftUpdate(values, onChange) {
   };
 }
 
-/** Edits `values`, which are `{ name, brand, barcode, photoUrls }`, by camera. */
+/** Edits `values`, which are `{ name, brand, barcode, productSource, photoUrls }`, by camera. */
 export function ItemCaptureSection({
   itemId,
   values,
   shouldLookUpBarcode = false,
   onChange,
 }) {
-  const { name, barcode, photoUrls } = values;
+  const { name, barcode, productSource, photoUrls } = values;
   const { showOverlay } = useOverlays();
   const importPhotos = usePhotoImport();
   const isImporting = useIsImportingPhotos();
@@ -89,6 +89,7 @@ export function ItemCaptureSection({
       {Boolean(barcode) && (
         <BarcodeCard
           barcode={barcode}
+          source={productSource}
           itemId={itemId}
           lookup={lookup.variables === barcode ? lookup : null}
           onRemove={() => onChange({ barcode: null })}

@@ -28,7 +28,12 @@ export function ItemPhotoCarousel({ item }) {
         style={styles.page}
         onPress={() => showOverlay(PhotoViewer, viewerProps)}
       >
-        <PhotoImage url={url} variant="full" style={styles.page} />
+        <PhotoImage
+          url={url}
+          variant="full"
+          resizeMode="contain"
+          style={styles.page}
+        />
       </Touchable>
     );
   }

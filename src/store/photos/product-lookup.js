@@ -53,5 +53,11 @@ export function mergeProduct(draft, product, previousProduct) {
     .filter(photoUrl => photoUrl !== previousProduct?.photoUrl)
     .concat(product?.photoUrl ?? [])
     .slice(0, MAX_ITEM_PHOTO_COUNT);
-  return { name: mergeText('name'), brand: mergeText('brand'), photoUrls };
+  const savedSource = previousProduct ? null : draft.productSource;
+  return {
+    name: mergeText('name'),
+    brand: mergeText('brand'),
+    productSource: product?.source ?? savedSource,
+    photoUrls,
+  };
 }

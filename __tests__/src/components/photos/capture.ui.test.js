@@ -8,7 +8,8 @@ import {
   createPhotoChanges,
   createPhotoUrls,
 } from '../../../../test/photo-factories.js';
-import { renderApp } from '../../../../test/render-app.js';
+import { launchApp, renderApp } from '../../../../test/render-app.js';
+import { commitChangeLists } from '../../../../test/server-accounts.js';
 
 const PHOTO_URLS = createPhotoUrls(2);
 const STORED_BARCODE = '0049000006346';
@@ -29,13 +30,14 @@ const DRAWER_ROUTE = {
 let user;
 let services;
 let server;
+let unmount;
 let lookUpBarcode;
 let photoSearch;
 
 async function renderRoute(initialRoute, profile) {
   lookUpBarcode = jest.fn(() => ({ product: PRODUCT }));
   photoSearch = jest.fn(() => ({ name: 'Hex nut' }));
-  ({ user, services, server } = await renderApp({
+  ({ user, services, server, unmount } = await renderApp({
     inventory: [
       ...createInventory({
         items: [{ name: 'AA battery', barcode: STORED_BARCODE }],
@@ -78,16 +80,57 @@ function listServerPhotoUrls() {
 }
 
 describe('item photos', () => {
+  async function takeThirdPhoto() {
+    await pressButtons('Take photo', 'Shutter');
+    await findButton('Photo 3 of 3');
+    await screen.findByRole('button', { name: 'Save', disabled: false });
+  }
+
   test('saves a photo from the camera', async () => {
     await renderRoute(EDIT_ITEM_ROUTE);
 
-    await pressButtons('Take photo', 'Shutter');
-    await findButton('Photo 3 of 3');
-    await user.press(
-      await screen.findByRole('button', { name: 'Save', disabled: false }),
-    );
+    await takeThirdPhoto();
+    await pressButtons('Save');
 
     await waitFor(() => expect(listServerPhotoUrls()).toHaveLength(3));
+  });
+
+  test('uploads the photo of a draft that is saved after a restart', async () => {
+    await renderRoute(EDIT_ITEM_ROUTE);
+    await takeThirdPhoto();
+    await unmount();
+    await launchApp(services);
+
+    await pressButtons('Save');
+
+    await waitFor(() => expect(services.files.upload).toHaveBeenCalledTimes(2));
+  });
+
+  test('keeps the draft when photos from another device reach the limit', async () => {
+    await renderRoute(EDIT_ITEM_ROUTE);
+    await takeThirdPhoto();
+    await act(() =>
+      commitChangeLists(server, TEST_ACCOUNT.id, [
+        createPhotoChanges('item-1', createPhotoUrls(3)),
+      ]),
+    );
+
+    await pressButtons('Save');
+
+    expect(screen.getByText(/up to 5 photos/)).toBeOnTheScreen();
+    expect(await findButton('Photo 3 of 3')).toBeOnTheScreen();
+  });
+
+  test('asks before a sign-out erases a photo that is not uploaded', async () => {
+    await renderRoute(EDIT_ITEM_ROUTE);
+    services.files.upload.mockResolvedValue({ status: 500 });
+    await takeThirdPhoto();
+    await pressButtons('Save');
+    await waitFor(() => expect(services.files.upload).toHaveBeenCalled());
+
+    await pressButtons('Account', 'Sign out');
+
+    expect(await findButton('Stay signed in')).toBeOnTheScreen();
   });
 
   test('stops at five photos', async () => {
@@ -331,6 +374,20 @@ describe('barcodes', () => {
     await scanCode(NEW_BARCODE);
 
     expect(await screen.findByDisplayValue('Wood glue')).toBeOnTheScreen();
+  });
+
+  test('credits the source on the saved item', async () => {
+    await renderRoute(DRAWER_ROUTE);
+    await pressButtons('Add by barcode');
+    await scanCode(NEW_BARCODE);
+    await screen.findByDisplayValue('Wood glue');
+    await pressButtons('Save', /Wood glue.*Joinwell/);
+
+    await user.press(
+      screen.getByRole('link', { name: 'Details from Test catalogue' }),
+    );
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(PRODUCT.source.url);
   });
 
   test('adds one of a known item scanned in a drawer', async () => {

@@ -12,6 +12,7 @@ const BASE_VALUES = {
   brand: '',
   categoryId: null,
   barcode: null,
+  productSource: null,
   minQuantity: '',
   expiresOn: null,
   notes: '',
@@ -37,6 +38,17 @@ test('returns no change for equal values', () => {
 test('sends only the changed fields', () => {
   expect(getChanges({ minQuantity: '5' })).toEqual([
     createUpsert('items', itemId, { minQuantity: 5 }),
+  ]);
+});
+
+test('sends only the changed custom fields', () => {
+  const customFields = [
+    ...BASE_VALUES.customFields,
+    { name: 'Pitch', type: 'number', value: '0.5' },
+  ];
+
+  expect(getChanges({ customFields })).toEqual([
+    createUpsert('items', itemId, { customFields: { Pitch: 0.5 } }),
   ]);
 });
 

@@ -1,5 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createDelete, createQuantityCount } from '#domain/changes';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range.js';
+import times from 'lodash/times.js';
+import {
+  createDelete,
+  createQuantityAdjustment,
+  createQuantityCount,
+  createQuantityMove,
+} from '#domain/changes';
 import {
   expectServerStock,
   getButton,
@@ -70,6 +77,48 @@ describe('Item detail', () => {
     await pressButtons(user, 'Show all history');
 
     expect(await screen.findAllByText(/^You /)).toHaveLength(7);
+  });
+
+  test('sums a run of more steps than the first request reads', async () => {
+    const steps = times(120, () => [
+      createQuantityAdjustment({
+        itemId,
+        drawerId: getDrawerId('A2'),
+        delta: 1,
+      }),
+    ]);
+    await renderApp({ inventory: [...inventory, ...steps], initialRoute });
+
+    expect(await screen.findByText('You added 120 to A2')).toBeOnTheScreen();
+  });
+
+  test('loads older history at the end of the sheet', async () => {
+    const { user } = await renderWithCounts(range(5, 125));
+    await pressButtons(user, 'Show all history');
+
+    const contentOffset = { x: 0, y: 0 };
+    await waitFor(async () => {
+      contentOffset.y += 2000;
+      const [row] = screen.getAllByText(/^You /);
+      await fireEvent.scroll(row, { nativeEvent: { contentOffset } });
+
+      expect(screen.getByText('You counted 5 in A1')).toBeOnTheScreen();
+    });
+  });
+
+  test('names both organizers of a move in the history', async () => {
+    const move = createQuantityMove({
+      itemId,
+      fromDrawerId: getDrawerId('A1'),
+      toDrawerId: getDrawerId('A1', 'organizer-2'),
+    });
+    const organizers = [{ name: 'Bench' }, { name: 'Desk' }];
+    await renderApp({
+      inventory: [...createInventory({ organizers, items: [{}] }), [move]],
+      initialRoute,
+    });
+
+    expect(await screen.findByText(/· Bench to Desk$/)).toBeOnTheScreen();
   });
 
   test('explains that history needs a connection', async () => {
@@ -159,6 +208,16 @@ describe('Categories', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Another category already has this name.',
     );
+  });
+
+  test('asks before a dismissal discards a typed name', async () => {
+    const { user } = await renderApp({ inventory, initialRoute });
+    await pressButtons(user, 'New category');
+    await user.paste(screen.getByLabelText('Category name'), 'Beads');
+
+    await pressButtons(user, 'Dismiss', 'Keep editing');
+
+    expect(screen.getByDisplayValue('Beads')).toBeOnTheScreen();
   });
 
   test('keeps the items of a deleted category', async () => {

@@ -28,6 +28,7 @@ test('replaces what the previous product filled in', () => {
   expect(mergeProduct(draft, TAPE, GLUE)).toEqual({
     name: 'Tape',
     brand: '',
+    productSource: null,
     photoUrls: ['tape'],
   });
 });
@@ -40,4 +41,11 @@ test('adds no sixth photo', () => {
 
 test('leaves the fields blank after a miss', () => {
   expect(mergeProduct(BLANK_DRAFT, null, null)).toEqual(BLANK_DRAFT);
+});
+
+test('removes the credit of the previous product after a miss', () => {
+  const product = { ...GLUE, source: { name: 'Test catalogue' } };
+  const draft = mergeProduct(BLANK_DRAFT, product, null);
+
+  expect(mergeProduct(draft, null, product).productSource).toBeNull();
 });

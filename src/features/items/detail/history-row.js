@@ -1,3 +1,5 @@
+import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
 import { getDrawerAddress } from '#domain/layout';
 import { Row } from '../../../common/row.js';
 import { formatDateTime } from '../../../common/formatting.js';
@@ -14,11 +16,26 @@ export function HistoryRow({ entry }) {
   );
 
   // selectRecord includes drawers that were merged or deleted since.
+  const getDrawer = drawerId => selectRecord(inventory, 'drawers', drawerId);
+
   function getAddress(drawerId) {
-    const drawer = selectRecord(inventory, 'drawers', drawerId);
+    const drawer = getDrawer(drawerId);
     return drawer ? getDrawerAddress(drawer) : getDrawerName(null);
   }
 
+  function getOrganizerName(drawerId) {
+    const organizerId = getDrawer(drawerId)?.organizerId;
+    return selectRecord(inventory, 'organizers', organizerId)?.name;
+  }
+
+  // Every organizer has a drawer A1, so an address alone is ambiguous.
+  const organizerNames = uniq(
+    compact([entry.drawerId, entry.otherDrawerId].map(getOrganizerName)),
+  );
+  const details = [
+    formatDateTime(entry.createdAt),
+    organizerNames.join(' to '),
+  ];
   const subject = entry.userId === userId ? 'You' : displayName;
   return (
     <Row
@@ -26,7 +43,7 @@ export function HistoryRow({ entry }) {
       title={
         <Text>{`${subject} ${describeHistoryEntry(entry, getAddress)}`}</Text>
       }
-      subtitle={formatDateTime(entry.createdAt)}
+      subtitle={compact(details).join(' · ')}
     />
   );
 }

@@ -3,6 +3,7 @@ import { formatDate, formatNumberInput } from '../../../common/formatting.js';
 import { DetailRow } from '../../../common/row.js';
 import { SectionCaption } from '../../../common/section-caption.js';
 import { Text } from '../../../common/text.js';
+import { ProductSourceRow } from '../../../components/barcodes/product-source-row.js';
 import { listCustomFields } from '../custom-fields.js';
 
 // A custom number can be a year or a part number, so its digits are not grouped.
@@ -21,7 +22,7 @@ export function ItemDetails({ item }) {
 
   return (
     <>
-      {details.length > 0 && (
+      {(details.length > 0 || item.productSource) && (
         <>
           <SectionCaption title="Details" />
           <Card>
@@ -32,6 +33,9 @@ export function ItemDetails({ item }) {
                 value={VALUE_FORMATTERS[type](value)}
               />
             ))}
+            {item.productSource && (
+              <ProductSourceRow source={item.productSource} />
+            )}
           </Card>
         </>
       )}

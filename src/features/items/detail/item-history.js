@@ -10,11 +10,11 @@ import { HistoryRow } from './history-row.js';
 import { useItemHistory } from './use-item-history.js';
 
 const PREVIEW_ENTRY_COUNT = 5;
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 export function ItemHistory({ item }) {
   const { showOverlay } = useOverlays();
-  const query = useItemHistory(item, PAGE_SIZE);
+  const query = useItemHistory(item, PREVIEW_ENTRY_COUNT);
   const { entries = [], hasMore } = query.data ?? {};
   const statusProps = getStatusRowProps(query);
 
@@ -22,10 +22,10 @@ export function ItemHistory({ item }) {
     <>
       <SectionCaption title="History" />
       <Card>
-        {entries.slice(0, PREVIEW_ENTRY_COUNT).map(entry => (
+        {entries.map(entry => (
           <HistoryRow key={entry.id} entry={entry} />
         ))}
-        {(hasMore || entries.length > PREVIEW_ENTRY_COUNT) && (
+        {hasMore && (
           <Row
             title="Show all history"
             icon="history"
@@ -40,15 +40,15 @@ export function ItemHistory({ item }) {
 }
 
 function HistorySheet({ item, onClose }) {
-  const [movementLimit, setMovementLimit] = useState(PAGE_SIZE);
-  const query = useItemHistory(item, movementLimit);
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const query = useItemHistory(item, entryLimit);
   const { entries = [], hasMore } = query.data ?? {};
   const statusProps = getStatusRowProps(query);
 
   // Each request reads from the start, so doubling keeps the total reads linear.
   function loadMore() {
     if (hasMore && !query.isPlaceholderData) {
-      setMovementLimit(movementLimit * 2);
+      setEntryLimit(entryLimit * 2);
     }
   }
 

@@ -8,7 +8,8 @@ import {
   createQuantityCount,
   createUpsert,
 } from '#domain/changes';
-import { itemFormSchema } from './item-form-schema.js';
+import { createCustomFieldPatch } from '#domain/custom-fields';
+import { baseCustomFieldsSchema, itemFormSchema } from './item-form-schema.js';
 
 /**
  * Returns the changes from the form's `baseValues` to its valid `values`.
@@ -19,6 +20,12 @@ export function createItemChanges(itemId, baseValues, values) {
     itemFormSchema.parse(values),
     (_, name) => !isEqual(values[name], baseValues[name]),
   );
+  if (fields.customFields) {
+    fields.customFields = createCustomFieldPatch(
+      baseCustomFieldsSchema.parse(baseValues.customFields),
+      fields.customFields,
+    );
+  }
   const removals = differenceBy(
     baseValues.placements,
     values.placements,

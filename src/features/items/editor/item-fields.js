@@ -11,9 +11,9 @@ import { selectCategories } from '../../../store/selectors.js';
 import { CategoryPicker } from '../categories/category-picker.js';
 
 export function CaptureSection({ form, ...props }) {
-  const [name, brand, barcode, photoUrls] = useWatch({
+  const [name, brand, barcode, productSource, photoUrls] = useWatch({
     control: form.control,
-    name: ['name', 'brand', 'barcode', 'photoUrls'],
+    name: ['name', 'brand', 'barcode', 'productSource', 'photoUrls'],
   });
 
   function setValues(changedValues) {
@@ -24,7 +24,7 @@ export function CaptureSection({ form, ...props }) {
 
   return (
     <ItemCaptureSection
-      values={{ name, brand, barcode, photoUrls }}
+      values={{ name, brand, barcode, productSource, photoUrls }}
       onChange={setValues}
       {...props}
     />

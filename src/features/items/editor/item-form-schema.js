@@ -34,6 +34,17 @@ function checkUniqueNames(customFields, context) {
   });
 }
 
+function createCustomFieldMap(customFields) {
+  return Object.fromEntries(
+    customFields.map(({ name, value }) => [name, value]),
+  );
+}
+
+/** Converts the form's initial custom fields, whose stored names can differ only in case. */
+export const baseCustomFieldsSchema = z
+  .array(customFieldSchema)
+  .transform(createCustomFieldMap);
+
 /** Converts the values of the item form to the fields of an item record. */
 export const itemFormSchema = z.object({
   ...shape,
@@ -41,7 +52,5 @@ export const itemFormSchema = z.object({
   customFields: z
     .array(customFieldSchema)
     .superRefine(checkUniqueNames)
-    .transform(customFields =>
-      Object.fromEntries(customFields.map(({ name, value }) => [name, value])),
-    ),
+    .transform(createCustomFieldMap),
 });
