@@ -52,7 +52,8 @@ function DrawerLink({ label, icon, drawer, onSelect, style }) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', gap: SPACING.lg, marginTop: SPACING.xs },
+  // The links' touch targets extend into the footer's padding.
+  links: { flexDirection: 'row', gap: SPACING.lg, margin: -SPACING.sm },
   link: {
     flex: 1,
     flexDirection: 'row',

@@ -1,6 +1,5 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import { CardCell } from '../../common/card.js';
@@ -10,22 +9,20 @@ import { SectionCaption } from '../../common/section-caption.js';
 import { Text } from '../../common/text.js';
 import { SPACING } from '../../common/theme.js';
 import { useAddItemByBarcode } from '../../components/barcodes/use-add-item-by-barcode.js';
-import { AdjacentDrawers } from './adjacent-drawers.js';
 import { DrawerSummary } from './drawer-summary.js';
 import { EntryField } from './entry-field.js';
 import { EntrySuggestions } from './entry-suggestions.js';
 import { PlacementRow } from './placement-row.js';
-import { useFooterScroll } from './use-footer-scroll.js';
 
+/** `scroll` is the result of useFooterScroll for `inputRef`. */
 export function DrawerContents({
   drawer,
   summary,
   quickEntry,
+  inputRef,
+  scroll,
   shouldFocusEntry,
 }) {
-  const navigation = useNavigation();
-  const inputRef = useRef(null);
-  const scroll = useFooterScroll(inputRef);
   const { addedItemIds } = quickEntry;
   // Items that were just entered stay next to the field, as confirmation.
   const itemIds = useMemo(
@@ -37,16 +34,6 @@ export function DrawerContents({
   );
   const isEmpty = itemIds.length === 0;
   const isReadOnly = drawer.role === 'guest';
-
-  // Changing the parameter keeps the field mounted, so the keyboard stays open.
-  function openDrawer(drawerId) {
-    navigation.setParams({ drawerId });
-    if (addedItemIds.length > 0 || inputRef.current?.isFocused()) {
-      inputRef.current?.focus();
-    } else {
-      scroll.listRef.current.scrollToTop();
-    }
-  }
 
   const footer = (
     <View style={styles.footer} onLayout={scroll.onFooterLayout}>
@@ -69,7 +56,6 @@ export function DrawerContents({
           several items at once.
         </Text>
       )}
-      <AdjacentDrawers drawer={drawer} onSelect={openDrawer} />
     </View>
   );
 
@@ -122,7 +108,7 @@ function EntrySection({ drawer, quickEntry, ...inputProps }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  // Leaves room for a notice below the links to the adjacent drawers.
+  // Leaves room for a notice below the entry field.
   footer: { paddingBottom: 48 },
   hint: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
 });

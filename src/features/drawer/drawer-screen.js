@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { Button, ButtonRow } from '../../common/button.js';
 import { Screen } from '../../common/screen.js';
@@ -6,8 +7,10 @@ import { getDrawerTitle } from '../../components/drawer-names.js';
 import { useMoveItems } from '../../components/item-actions/use-move-items.js';
 import { useInventory } from '../../store/hooks.js';
 import { selectDrawer, selectDrawerSummary } from '../../store/selectors.js';
+import { AdjacentDrawers } from './adjacent-drawers.js';
 import { DrawerContents } from './drawer-contents.js';
 import { useDrawerMenu } from './use-drawer-menu.js';
+import { useFooterScroll } from './use-footer-scroll.js';
 import { useQuickEntry } from './use-quick-entry.js';
 
 export function DrawerScreen({ route }) {
@@ -25,10 +28,14 @@ export function DrawerScreen({ route }) {
 }
 
 function DrawerView({ drawer, shouldFocusEntry }) {
+  const navigation = useNavigation();
+  const inputRef = useRef(null);
+  const scroll = useFooterScroll(inputRef);
   const summary = useInventory(selectDrawerSummary, drawer.id);
   const quickEntry = useQuickEntry(drawer);
   const { showDrawerMenu, renameDrawer } = useDrawerMenu(drawer, summary);
-  const editingProps = drawer.role !== 'guest' && {
+  const canEdit = drawer.role !== 'guest';
+  const editingProps = canEdit && {
     onTitlePress: renameDrawer,
     actions: [
       {
@@ -37,25 +44,42 @@ function DrawerView({ drawer, shouldFocusEntry }) {
         onPress: showDrawerMenu,
       },
     ],
-    footer: (
-      <DrawerButtons
-        drawer={drawer}
-        summary={summary}
-        quickEntry={quickEntry}
-      />
-    ),
   };
+
+  // Changing the parameter keeps the field mounted, so the keyboard stays open.
+  function openDrawer(drawerId) {
+    navigation.setParams({ drawerId });
+    if (quickEntry.addedItemIds.length > 0 || inputRef.current?.isFocused()) {
+      inputRef.current?.focus();
+    } else {
+      scroll.listRef.current.scrollToTop();
+    }
+  }
 
   return (
     <Screen
       title={getDrawerTitle(drawer)}
       subtitle={drawer.organizer.name}
+      footer={
+        <>
+          <AdjacentDrawers drawer={drawer} onSelect={openDrawer} />
+          {canEdit && (
+            <DrawerButtons
+              drawer={drawer}
+              summary={summary}
+              quickEntry={quickEntry}
+            />
+          )}
+        </>
+      }
       {...editingProps}
     >
       <DrawerContents
         drawer={drawer}
         summary={summary}
         quickEntry={quickEntry}
+        inputRef={inputRef}
+        scroll={scroll}
         shouldFocusEntry={shouldFocusEntry}
       />
     </Screen>

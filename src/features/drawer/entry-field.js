@@ -41,7 +41,7 @@ export function EntryField({ quickEntry, ref, onScan, ...inputProps }) {
           rows={lineCount > 1 ? lineCount : undefined}
           aria-label="New item name"
           accessibilityHint="To give a quantity, end with a comma and the number"
-          placeholder="Type a name to add it here"
+          placeholder="Type a name to add"
           autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"

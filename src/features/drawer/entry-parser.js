@@ -6,7 +6,7 @@ import { parseNumber } from '../../common/formatting.js';
 // A new item takes two changes, and all lines are submitted as one group.
 export const MAX_ENTRY_LINE_COUNT = MAX_BATCH_CHANGE_COUNT / 2;
 
-const BULLET_PATTERN = /^[-*•]\s+/;
+const LIST_MARKER_PATTERN = /^([-–*•◦]|\d{1,3}[.)])\s+/;
 
 // A tab separates the cells of a row that was copied from a spreadsheet.
 const QUANTITY_SUFFIX_PATTERN = /^(.*)(?:,\s|\t)\s*(\d[\d\s.,]*)$/;
@@ -49,10 +49,12 @@ export function parseEntries(text) {
 }
 
 function parseLine(line) {
-  const text = line.replace(BULLET_PATTERN, '').replace(/,$/, '');
+  const text = line.replace(LIST_MARKER_PATTERN, '').replace(/,$/, '');
   const [, name, quantityText = ''] = QUANTITY_SUFFIX_PATTERN.exec(text) ?? [];
   const quantity = parseNumber(quantityText);
-  return Number.isInteger(quantity)
+  // A size such as "3.0" or "0603" has digits that its value lacks.
+  const isCount = String(quantity) === quantityText.replace(/\D/g, '');
+  return isCount
     ? { name: collapseWhitespace(name), quantity }
     : { name: collapseWhitespace(text), quantity: 1 };
 }

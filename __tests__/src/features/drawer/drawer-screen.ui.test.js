@@ -9,6 +9,11 @@ import {
 import { createInventory, getDrawerId } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createMemoryServer } from '../../../../test/memory-server.js';
+import {
+  createPhotoChanges,
+  createPhotoUrls,
+  servePhoto,
+} from '../../../../test/photo-factories.js';
 import { renderApp } from '../../../../test/render-app.js';
 import { seedAccount, setAccess } from '../../../../test/server-accounts.js';
 
@@ -235,7 +240,16 @@ describe('for a household member', () => {
   const ownerId = 'other-member';
   const organizerId = 'garage';
 
-  async function renderMemberDrawer() {
+  const [photoUrl] = createPhotoUrls(1);
+  const copyButtonNames = [
+    'Move item',
+    'Choose drawer',
+    'Bench cabinet',
+    /^B1\b/,
+    'Copy there',
+  ];
+
+  async function renderHousehold({ memberItem, ownItems = [], initialRoute }) {
     const server = createMemoryServer();
     const access = {
       ownerIds: [TEST_ACCOUNT.id, ownerId],
@@ -243,19 +257,23 @@ describe('for a household member', () => {
     };
     await seedAccount(server, ownerId, {
       access,
-      inventory: createInventory({
-        organizers: [{ id: organizerId, name: 'Garage' }],
-        items: [{ ...NUT, organizerId }],
-      }),
+      inventory: [
+        ...createInventory({
+          organizers: [{ id: organizerId, name: 'Garage' }],
+          items: [{ ...memberItem, id: 'member-item', organizerId }],
+        }),
+        createPhotoChanges('member-item', [photoUrl]),
+      ],
     });
-    return renderApp({
-      server,
-      access,
-      inventory: createInventory(),
-      initialRoute: {
-        name: 'Drawer',
-        params: { drawerId: getDrawerId('A1', organizerId) },
-      },
+    const inventory = createInventory({ items: ownItems });
+    return renderApp({ server, access, inventory, initialRoute });
+  }
+
+  function renderMemberDrawer() {
+    const params = { drawerId: getDrawerId('A1', organizerId) };
+    return renderHousehold({
+      memberItem: NUT,
+      initialRoute: { name: 'Drawer', params },
     });
   }
 
@@ -274,16 +292,34 @@ describe('for a household member', () => {
   test('copies an item to an organizer of another owner', async () => {
     const { user, server } = await renderMemberDrawer();
 
-    await pressButtons(
-      user,
-      'Move item',
-      'Choose drawer',
-      'Bench cabinet',
-      /^B1\b/,
-      'Copy there',
-    );
+    await pressButtons(user, ...copyButtonNames);
 
     await expectServerStock(server, [['Nut', 'B1', 10]]);
+  });
+
+  test('uploads the photo of a copied item for the new owner', async () => {
+    const { user, server, services } = await renderMemberDrawer();
+    servePhoto(services, photoUrl);
+
+    await pressButtons(user, ...copyButtonNames);
+
+    await waitFor(() => expect(services.files.upload).toHaveBeenCalledTimes(2));
+    const [copy] = listServerRecords(server, 'itemPhotos');
+    expect(services.files.upload.mock.lastCall[1].url).toContain(
+      `${copy.url}/full?ownerId=${TEST_ACCOUNT.id}`,
+    );
+  });
+
+  test('moves the Unsorted items of the chosen owner', async () => {
+    const { user } = await renderHousehold({
+      memberItem: { name: 'Nut', stock: { Unsorted: 1 } },
+      ownItems: [{ name: 'Bolt', stock: { Unsorted: 1 } }],
+      initialRoute: { name: 'Unsorted' },
+    });
+
+    await pressButtons(user, 'Move to a drawer', /^Sam’s items/, /^A2\b/);
+
+    expect(await screen.findByText('Moved Nut to A2')).toBeOnTheScreen();
   });
 
   test('names the other member in the history of an item', async () => {

@@ -16,6 +16,11 @@ test.each([
   ['Screw, 10 mm', 'Screw, 10 mm', 1],
   ['Drill bit 2,5', 'Drill bit 2,5', 1],
   ['Drill bit, 2.5', 'Drill bit, 2.5', 1],
+  ['Drill bit, 3.0', 'Drill bit, 3.0', 1],
+  ['Resistor 10k, 0603', 'Resistor 10k, 0603', 1],
+  ['Resistor 10k, 0603, 50', 'Resistor 10k, 0603', 50],
+  ['2. M3 nut, 40', 'M3 nut', 40],
+  ['2.5 mm bit', '2.5 mm bit', 1],
   ['7805', '7805', 1],
 ])('parses %j as %j with quantity %d', (text, name, quantity) => {
   expect(parseEntries(text).entries).toEqual([{ name, quantity }]);
