@@ -27,9 +27,10 @@ export async function createSimulatedDevice({ server, userId, getDeviceTime }) {
       await device.session.sync.requestSync();
       device.disconnectNetwork();
     },
-    /** Like `syncOnce`, but the server's responses do not arrive. */
+    /** Like `syncOnce`, but the first request's response is lost, and every retry too. */
     async syncWithLostResponses() {
       callFunction.mockImplementation(async (...args) => {
+        callFunction.mockRejectedValue(createNetworkError());
         await sendRequest(...args);
         throw createNetworkError();
       });

@@ -25,6 +25,8 @@ import { networkEventArbitrary } from '../../../test/simulation/network-steps.js
 
 const SEED = 20270109;
 const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 100);
+// Unlimited shrinking of a failure outlasts the timeout, which hides the counterexample.
+const MAX_SHRINK_COUNT = 100;
 const MINUTE_MS = 60_000;
 const MAX_CLOCK_SKEW_MS = 2 * 24 * 60 * MINUTE_MS;
 const DEVICE_USER_IDS = [OWNER_ID, OWNER_ID, MEMBER_ID];
@@ -90,6 +92,8 @@ async function runSchedule({ steps, clockSkews }) {
     getDeviceTime: () => now,
   });
   [...devices, newDevice].forEach(device => device.stopApp());
+  // Jest retains every spied object, which exhausts the heap in a long run.
+  jest.restoreAllMocks();
   return { server, devices, newDevice, expected };
 }
 
@@ -153,13 +157,16 @@ test(
   'three devices converge and apply every edit once under random faults',
   () =>
     fc.assert(
-      fc.asyncProperty(scheduleArbitrary, async schedule => {
-        const result = await runSchedule(schedule);
-        expectConvergence(result);
-        expectEditsAppliedOnce(result);
-        expectAdditionsAppliedOrReported(result);
-        expectLayoutsAppliedOrReported(result);
-      }),
+      fc.asyncProperty(
+        fc.limitShrink(scheduleArbitrary, MAX_SHRINK_COUNT),
+        async schedule => {
+          const result = await runSchedule(schedule);
+          expectConvergence(result);
+          expectEditsAppliedOnce(result);
+          expectAdditionsAppliedOrReported(result);
+          expectLayoutsAppliedOrReported(result);
+        },
+      ),
       { seed: SEED, numRuns: SCHEDULE_COUNT },
     ),
   SCHEDULE_COUNT * 1000,
