@@ -3,6 +3,7 @@ import { listDataRecords, readCsvTable } from './csv/csv-table.js';
 import { createFieldReaders } from './csv/field-readers.js';
 import { parseRow } from './csv/row-parser.js';
 import { decodeFile, ImportFileError } from './import-file.js';
+import { createMessageList } from './message-list.js';
 
 function createFileFailure(message) {
   const errors = [{ lineNumber: 1, name: null, message }];
@@ -27,32 +28,20 @@ export function parseCsvTable(table, mapping, answers = {}) {
     answers,
     delimiter: table.delimiter,
   });
-  const result = { rows: [], errors: [], warnings: [], questions };
-  const columnCount = mapping.columns.length;
-
-  records.forEach(record => {
-    const { lineNumber, cells } = record;
-    function addWarning(message) {
-      if (message) {
-        result.warnings.push({
-          lineNumber,
-          name: readers.name(cells),
-          message,
-        });
-      }
-    }
-    const { row, name, error } = parseRow(record, {
-      readers,
-      columnCount,
-      addWarning,
-    });
-    if (row) {
-      result.rows.push(row);
-    } else {
-      result.errors.push({ lineNumber, name, message: error });
-    }
-  });
-  return result;
+  const errors = createMessageList();
+  const warnings = createMessageList();
+  const context = {
+    readers,
+    columnCount: mapping.columns.length,
+    addError: errors.addMessage,
+    addWarning: warnings.addMessage,
+  };
+  return {
+    rows: records.map(record => parseRow(record, context)).filter(Boolean),
+    errors: errors.listMessages(),
+    warnings: warnings.listMessages(),
+    questions,
+  };
 }
 
 /**

@@ -4,11 +4,28 @@ import { findCustomPrefix } from './header-names.js';
 import { HEADER_RULES } from './header-rules.js';
 import { NATIVE_HEADERS } from './native-format.js';
 
-function findLayoutFieldName({ headerKey }) {
+function hasNativeHeader({ headerKey }, header) {
+  return headerKey.replaceAll(' ', '_') === header;
+}
+
+function findLayoutFieldName(column) {
   return findKey(
     NATIVE_HEADERS,
     (header, fieldName) =>
-      !HEADER_RULES[fieldName] && header === headerKey.replaceAll(' ', '_'),
+      !HEADER_RULES[fieldName] && hasNativeHeader(column, header),
+  );
+}
+
+/** Outside an export, a header such as "Drawer label" names the drawer itself. */
+function matchLayoutHeaders(columns) {
+  const isExport = [
+    NATIVE_HEADERS.drawerLabel,
+    NATIVE_HEADERS.drawerAddress,
+  ].every(header => columns.some(column => hasNativeHeader(column, header)));
+  return new Map(
+    (isExport ? columns : [])
+      .map(column => [column, findLayoutFieldName(column)])
+      .filter(([, fieldName]) => fieldName),
   );
 }
 
@@ -40,11 +57,7 @@ function findNameSubstitute(columns, fieldNames) {
 /** Returns a Map from column to field name, for the headers that a rule matches. */
 export function matchHeaders(allColumns) {
   const columns = allColumns.filter(({ header }) => !findCustomPrefix(header));
-  const fieldNames = new Map(
-    columns
-      .map(column => [column, findLayoutFieldName(column)])
-      .filter(([, fieldName]) => fieldName),
-  );
+  const fieldNames = matchLayoutHeaders(columns);
   for (const fieldName of Object.keys(HEADER_RULES)) {
     const freeColumns = columns.filter(column => !fieldNames.has(column));
     for (const column of listFieldColumns(fieldName, freeColumns)) {

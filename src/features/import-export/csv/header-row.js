@@ -4,6 +4,8 @@ import { countKnownHeaders } from './header-names.js';
 /** The header is searched for in this many leading records. */
 export const HEADER_SEARCH_COUNT = 40;
 
+export const MIN_HEADER_SCORE = 2;
+const CERTAIN_HEADER_SCORE = 4;
 const MAX_SINGLE_COLUMN_TITLE_COUNT = 3;
 
 /** True for a line that can only be the header of a list of names. */
@@ -16,10 +18,22 @@ function countFilledCells(cells) {
 }
 
 /** Known names count for a row and numbers against it, as in "Location, 12". */
-export function getHeaderScore(cells) {
+function getHeaderScore(cells) {
   const numericCount = cells.filter(isNumeric).length;
   const isMostlyText = numericCount * 4 <= countFilledCells(cells);
   return isMostlyText ? countKnownHeaders(cells) - numericCount : 0;
+}
+
+/** Scores `rows` up to the first that is certainly the header. */
+export function listHeaderScores(rows) {
+  const scores = [];
+  for (const cells of rows) {
+    scores.push(getHeaderScore(cells));
+    if (scores.at(-1) >= CERTAIN_HEADER_SCORE) {
+      break;
+    }
+  }
+  return scores;
 }
 
 /** Titles above the table fill fewer cells than its rows do. */
@@ -47,9 +61,9 @@ function isTextAboveNumbers([firstRow, ...rows]) {
  */
 export function findHeader(records) {
   const rows = records.slice(0, HEADER_SEARCH_COUNT).map(({ cells }) => cells);
-  const scores = rows.map(getHeaderScore);
+  const scores = listHeaderScores(rows);
   const bestScore = Math.max(...scores);
-  if (bestScore >= 2) {
+  if (bestScore >= MIN_HEADER_SCORE) {
     return { headerIndex: scores.indexOf(bestScore), hasHeader: true };
   }
 

@@ -86,7 +86,7 @@ export const HEADER_RULES = {
   ],
   drawerLabel: [
     matchWhole(
-      `drawers?( name| label| id| ${NUMBER})?|schublade|fach|tiroir|cajon|cassetto|gaveta|lade`,
+      `drawers?( name| label| address| id| ${NUMBER})?|schublade|fach|tiroir|cajon|cassetto|gaveta|lade`,
     ),
     matchWhole(
       `(storage )?(bin|slot|compartment|tray|cubby)( name| label| id| code| location| ${NUMBER})?`,

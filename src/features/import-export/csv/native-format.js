@@ -10,6 +10,7 @@ export const NATIVE_HEADERS = {
   expiresOn: 'expires',
   itemId: 'item_id',
   drawerAddress: 'drawer_address',
+  storedLabel: 'drawer_label',
   rowSpan: 'drawer_row_span',
   colSpan: 'drawer_col_span',
   rowCount: 'grid_rows',

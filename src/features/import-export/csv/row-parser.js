@@ -4,6 +4,7 @@ import { hasText, isPlaceholder } from './cell-text.js';
 import { applyTextLimits } from './row-limits.js';
 
 const TOTAL_PATTERN = /^((sub|grand|order)[ -]?)?totals?:?$/i;
+const MAX_TOTAL_LENGTH = 'grand totals:'.length;
 const OTHER_BARCODE_FIELD = 'Other barcode';
 
 function findStructureError(record, columnCount) {
@@ -23,7 +24,9 @@ function findNameError(name, itemId) {
   if (name === null) {
     return 'This row has no name.';
   }
-  return itemId === null && TOTAL_PATTERN.test(name)
+  return itemId === null &&
+    name.length <= MAX_TOTAL_LENGTH &&
+    TOTAL_PATTERN.test(name)
     ? 'This row is a total, not an item.'
     : undefined;
 }
@@ -34,6 +37,7 @@ function readPosition(readers, cells) {
   return (
     address && {
       address,
+      storedLabel: readers.storedLabel(cells),
       organizerId: readers.organizerId(cells),
       rowSpan: Number(readers.rowSpan(cells)),
       colSpan: Number(readers.colSpan(cells)),
@@ -52,13 +56,14 @@ function applyBarcode(row, text, addWarning) {
   if (!isRoundedBarcode(text)) {
     row.customFields[OTHER_BARCODE_FIELD] ??= text;
     addWarning(
+      row,
       `${quoteValue(text)} is not a valid barcode. It is kept in the custom field “${OTHER_BARCODE_FIELD}”.`,
     );
     return undefined;
   }
   const cause = `Barcode ${quoteValue(text)} was rounded by a spreadsheet`;
   if (row.itemId) {
-    addWarning(`${cause} and is left out.`);
+    addWarning(row, `${cause} and is left out.`);
     return undefined;
   }
   // Without an id, the lost digits are part of the item's identity.
@@ -66,11 +71,14 @@ function applyBarcode(row, text, addWarning) {
 }
 
 /**
- * Returns `{ row }`, or `{ name, error }` when the record is skipped.
+ * Returns the row, or null after reporting why the record is skipped.
  *
- * @param context `{ readers, columnCount, addWarning }`
+ * @param context `{ readers, columnCount, addError, addWarning }`
  */
-export function parseRow(record, { readers, columnCount, addWarning }) {
+export function parseRow(
+  record,
+  { readers, columnCount, addError, addWarning },
+) {
   const { cells, lineNumber } = record;
   const name = readers.name(cells);
   const itemId = readers.itemId(cells);
@@ -78,7 +86,6 @@ export function parseRow(record, { readers, columnCount, addWarning }) {
   const minQuantity = readers.minQuantity(cells);
   const expiresOn = readers.expiresOn(cells);
   const barcodeText = readers.barcode(cells);
-  const position = readPosition(readers, cells);
   const row = {
     lineNumber,
     name,
@@ -90,7 +97,7 @@ export function parseRow(record, { readers, columnCount, addWarning }) {
     minQuantity: minQuantity.value,
     expiresOn: expiresOn.value,
     itemId: itemId && !isPlaceholder(itemId) ? itemId : null,
-    position,
+    position: readPosition(readers, cells),
     barcode: null,
     notes: readers.notes(cells),
     customFields: readers.customFields(cells),
@@ -103,10 +110,13 @@ export function parseRow(record, { readers, columnCount, addWarning }) {
     expiresOn.error ??
     (barcodeText && applyBarcode(row, barcodeText, addWarning));
   if (error) {
-    return { name, error };
+    addError(row, error);
+    return null;
   }
-  addWarning(quantity.warning);
-  addWarning(minQuantity.warning);
+  const warning = quantity.warning ?? minQuantity.warning;
+  if (warning) {
+    addWarning(row, warning);
+  }
   applyTextLimits(row, addWarning);
-  return { row };
+  return row;
 }

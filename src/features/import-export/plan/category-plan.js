@@ -1,9 +1,9 @@
-import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { v4 as createUuid } from 'uuid';
 import { MAX_CATEGORY_NAME_LENGTH } from '#domain/schemas';
 import { normalizeName } from '#domain/text';
 import { truncateMiddle } from '../text-limits.js';
+import { memoizeText } from './memoize-text.js';
 
 const DEFAULT_APPEARANCE = { color: '#8D99A6', icon: 'tag' };
 
@@ -45,5 +45,5 @@ export function createCategoryPlan(sourceCategories, storedCategories) {
       const id = categoriesByKey.get(normalizeName(category.name))?.id;
       writeCategory({ ...category, id });
     });
-  return { categoryWrites, getCategoryId: memoize(getCategoryId) };
+  return { categoryWrites, getCategoryId: memoizeText(getCategoryId) };
 }

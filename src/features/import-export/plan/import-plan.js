@@ -1,19 +1,10 @@
 import { MAX_QUANTITY } from '#domain/schemas';
+import { createMessageList } from '../message-list.js';
 import { createCategoryPlan } from './category-plan.js';
 import { matchItems } from './item-matching.js';
 import { planNewItem, planStoredItem } from './item-plan.js';
 import { planLocations } from './location-plan.js';
 import { groupRows } from './row-groups.js';
-
-function createMessageList(initialMessages) {
-  const messages = [...initialMessages];
-  return {
-    addMessage: ({ lineNumber, name }, message) =>
-      messages.push({ lineNumber, name, message }),
-    listMessages: () =>
-      messages.sort((left, right) => left.lineNumber - right.lineNumber),
-  };
-}
 
 function isOutOfRange({ quantity }) {
   return quantity < 0 || quantity > MAX_QUANTITY;

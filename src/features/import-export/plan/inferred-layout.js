@@ -25,13 +25,17 @@ function listCellIndexes({ row, col, rowSpan, colSpan }) {
 
 function createPositionedDrawer({ label, labelCell, positionCell, position }) {
   const { row, col } = positionCell ?? labelCell;
-  const isLabelAddress = labelCell?.row === row && labelCell.col === col;
+  // "B2" names an unlabelled drawer, unless an export says that it is the label too.
+  const isAddressOnly =
+    labelCell?.row === row &&
+    labelCell.col === col &&
+    position?.storedLabel !== label;
   return {
     row,
     col,
     rowSpan: getValidSize(position?.rowSpan, MAX_GRID_SIZE - row),
     colSpan: getValidSize(position?.colSpan, MAX_GRID_SIZE - col),
-    label: isLabelAddress ? '' : label,
+    label: isAddressOnly ? '' : label,
   };
 }
 

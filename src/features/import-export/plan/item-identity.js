@@ -10,12 +10,18 @@ function getFullName({ name, notes }) {
   return isTruncated ? notes.split('\n', 1)[0] : name;
 }
 
+/** Like `normalizeName`, but runs its regular expression only when spaces repeat. */
+function getTextKey(text) {
+  const key = text.normalize('NFKC').toLowerCase();
+  return key.includes('  ') ? normalizeName(key) : key;
+}
+
 export function getNameKey(item) {
-  return normalizeName(getFullName(item));
+  return getTextKey(getFullName(item));
 }
 
 export function getProductKey(item) {
-  return normalizeName(`${getFullName(item)} \0 ${item.brand ?? ''}`);
+  return getTextKey(`${getFullName(item)}\0${item.brand ?? ''}\0`);
 }
 
 export function getPartNumberKey({ customFields }) {

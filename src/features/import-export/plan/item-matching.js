@@ -61,7 +61,7 @@ function indexByIdentity(items) {
       codes.push(getPartNumberKey(item));
     }
     for (const code of codes) {
-      const key = `${productKey}\0${code}`;
+      const key = productKey + code;
       if (itemsByKey.has(key)) {
         itemsByKey.get(key).push(item);
       } else {
@@ -74,13 +74,16 @@ function indexByIdentity(items) {
 
 /** A code that was added in the app since the last import does not prevent a match. */
 function listCandidates({ row, productKey }, itemsByKey) {
-  const listItems = code => itemsByKey.get(`${productKey}\0${code}`) ?? [];
+  const listItems = code => itemsByKey.get(productKey + code) ?? [];
   const exactMatches = listItems(getCodeKey(row));
   if (exactMatches.length > 0) {
     return exactMatches;
   }
   if (getCodeKey(row)) {
-    return listItems(getPartNumberKey(row)).filter(item => !item.barcode);
+    const partNumberKey = getPartNumberKey(row);
+    return partNumberKey
+      ? listItems(partNumberKey).filter(item => !item.barcode)
+      : [];
   }
   return listItems(ANY_CODE).length === 1 ? listItems(ANY_CODE) : [];
 }

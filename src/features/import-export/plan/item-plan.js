@@ -2,6 +2,7 @@
 // `itemId` of a stored item or the `sourceId` of a new one. A placement is
 // `{ drawerId, quantity, oldQuantity? }`, with the quantity after the import.
 
+import omitBy from 'lodash/omitBy.js';
 import union from 'lodash/union.js';
 import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
 import { findPlacement } from '../../../store/selectors.js';
@@ -10,23 +11,22 @@ const DETAIL_FIELD_NAMES = ['barcode', 'minQuantity', 'expiresOn', 'notes'];
 const ALL_FIELD_NAMES = ['name', 'brand', ...DETAIL_FIELD_NAMES];
 
 /** At the limit, the stored fields stay and the row's additional ones are dropped. */
-function mergeCustomFields(storedFields, row, { addWarning }) {
-  const customFields = storedFields
-    ? { ...storedFields, ...row.customFields }
-    : row.customFields;
-  const names = Object.keys(customFields);
-  if (names.length <= MAX_CUSTOM_FIELD_COUNT) {
+function limitCustomFields(row, storedNames, { addWarning }) {
+  const { customFields } = row;
+  const rowNames = Object.keys(customFields);
+  if (storedNames.length + rowNames.length <= MAX_CUSTOM_FIELD_COUNT) {
     return customFields;
   }
-  addWarning(
-    row,
-    `An item holds ${MAX_CUSTOM_FIELD_COUNT} custom fields. The others are left out.`,
+  const droppedNames = union(storedNames, rowNames).slice(
+    MAX_CUSTOM_FIELD_COUNT,
   );
-  return Object.fromEntries(
-    union(Object.keys(storedFields ?? {}), names)
-      .slice(0, MAX_CUSTOM_FIELD_COUNT)
-      .map(name => [name, customFields[name]]),
-  );
+  if (droppedNames.length > 0) {
+    addWarning(
+      row,
+      `An item holds ${MAX_CUSTOM_FIELD_COUNT} custom fields. The others are left out.`,
+    );
+  }
+  return omitBy(customFields, (value, name) => droppedNames.includes(name));
 }
 
 /** @param context `{ getCategoryId, addWarning }` */
@@ -46,7 +46,8 @@ export function planNewItem(group, sourceId, context) {
       minQuantity: row.minQuantity,
       expiresOn: row.expiresOn,
       notes: row.notes,
-      customFields: mergeCustomFields(null, row, context),
+      customFields: limitCustomFields(row, [], context),
+      productSource: row.productSource,
     },
   };
 }
@@ -65,13 +66,11 @@ function getChangedFields(row, { item, isIdMatch }, context) {
       fields.categoryId = categoryId;
     }
   }
-  const customFields = mergeCustomFields(item.customFields, row, context);
-  if (
-    Object.keys(customFields).some(
-      name => customFields[name] !== item.customFields[name],
-    )
-  ) {
-    fields.customFields = customFields;
+  const changedEntries = Object.entries(
+    limitCustomFields(row, Object.keys(item.customFields), context),
+  ).filter(([name, value]) => value !== item.customFields[name]);
+  if (changedEntries.length > 0) {
+    fields.customFields = Object.fromEntries(changedEntries);
   }
   return fields;
 }

@@ -1,13 +1,13 @@
 // A reference is one distinct organizer or drawer, as the file writes it.
 // Thousands of rows share a few, so each is normalized and resolved once.
 
-import memoize from 'lodash/memoize.js';
 import {
   MAX_DRAWER_LABEL_LENGTH,
   MAX_ORGANIZER_NAME_LENGTH,
 } from '#domain/schemas';
 import { isPlaceholder } from '../csv/cell-text.js';
 import { truncateMiddle } from '../text-limits.js';
+import { memoizeText } from './memoize-text.js';
 import { getLocationKey, parseDrawerAddress } from './location-keys.js';
 
 function describeName(text) {
@@ -40,8 +40,8 @@ function hasLocation({ organizerName, drawerLabel }) {
  */
 export function collectReferences({ rows, organizers = [] }, defaultOrganizer) {
   const organizersByKey = new Map();
-  const getNameFields = memoize(describeName);
-  const getLabelFields = memoize(describeLabel);
+  const getNameFields = memoizeText(describeName);
+  const getLabelFields = memoizeText(describeLabel);
 
   function getOrganizerReference(text, sourceId = null) {
     const { name, nameKey } = getNameFields(text);

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { v4 as createUuid } from 'uuid';
 import { getDrawerAddress } from '#domain/layout';
+import { EDITABLE_TABLES } from '#domain/tables';
 import { deriveRecordId } from './destination.js';
 import { inferLayout } from './inferred-layout.js';
 
@@ -41,7 +42,15 @@ function planOrganizer(reference, drawerReferences, { ownerId, hasRecord }) {
     id: `${id}-${getDrawerAddress(drawer)}`,
     ...drawer,
   }));
-  return { ...layout, id, name, nameKey, drawers, isNew: true };
+  return {
+    ...EDITABLE_TABLES.organizers.defaults,
+    ...layout,
+    id,
+    name,
+    nameKey,
+    drawers,
+    isNew: true,
+  };
 }
 
 /** Rows that were added to an export have the organizer's name without its id. */

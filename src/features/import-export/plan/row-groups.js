@@ -78,7 +78,7 @@ export function groupRows(rows, rowLocations, addWarning) {
 
   function groupRow(row, location) {
     const productKey = getProductKey(row);
-    const key = row.itemId ?? `${productKey}\0${getCodeKey(row)}`;
+    const key = row.itemId ?? productKey + getCodeKey(row);
     const group = groupsByKey.get(key);
     if (!group) {
       groupsByKey.set(key, {

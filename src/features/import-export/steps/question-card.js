@@ -11,6 +11,7 @@ export function QuestionCard({
   options,
   selectedKey,
   onSelect,
+  children,
 }) {
   return (
     <View style={styles.container}>
@@ -31,6 +32,7 @@ export function QuestionCard({
             {...rowProps}
           />
         ))}
+        {children}
       </Card>
     </View>
   );

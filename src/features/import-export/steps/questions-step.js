@@ -3,8 +3,8 @@ import { organizerFieldsSchema } from '#domain/schemas';
 import { CabinetMiniature } from '../../../canvas/cabinet-miniature.js';
 import { Button } from '../../../common/button.js';
 import { formatDate } from '../../../common/formatting.js';
-import { IconButton } from '../../../common/icon-button.js';
 import { IconTile } from '../../../common/icon-tile.js';
+import { Row } from '../../../common/row.js';
 import { ScrollScreen } from '../../../common/screen.js';
 import { SIZES } from '../../../common/theme.js';
 import { useOverlays } from '../../../common/use-overlays.js';
@@ -85,7 +85,7 @@ function OrganizerQuestion({ draft }) {
       schema: organizerFieldsSchema.shape.name,
     });
     if (newOrganizerName) {
-      updateChoices({ newOrganizerName, organizerKey: NEW_ORGANIZER });
+      updateChoices({ newOrganizerName });
     }
   }
 
@@ -96,13 +96,6 @@ function OrganizerQuestion({ draft }) {
       ? 'Sized to fit the drawers in the file'
       : 'Your plan has no room for another organizer',
     leading: <IconTile icon="plus" size={THUMBNAIL_SIZE} />,
-    trailing: hasCapacity && (
-      <IconButton
-        icon="pencil-outline"
-        label="Rename the new organizer"
-        onPress={renameNewOrganizer}
-      />
-    ),
     isDisabled: !hasCapacity,
   };
   const options = [
@@ -122,7 +115,16 @@ function OrganizerQuestion({ draft }) {
       options={options}
       selectedKey={organizerQuestion.selectedKey}
       onSelect={organizerKey => updateChoices({ organizerKey })}
-    />
+    >
+      {organizerQuestion.selectedKey === NEW_ORGANIZER && (
+        <Row
+          tone="primary"
+          icon="pencil-outline"
+          title="Rename the new organizer"
+          onPress={renameNewOrganizer}
+        />
+      )}
+    </QuestionCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../common/chip.js';
 import { formatNumber } from '../../../common/formatting.js';
 import { CardList } from '../../../common/list.js';
@@ -7,6 +7,9 @@ import { Text } from '../../../common/text.js';
 import { createThemedStyles, RADIUS, SPACING } from '../../../common/theme.js';
 import { Touchable } from '../../../common/touchable.js';
 import { MessageRow, PlannedItemRow } from './result-rows.js';
+
+// Fits the longest label. Tiles wrap to a second row when the text is enlarged.
+const MIN_TILE_WIDTH = 68;
 
 export function createWarningSection(warnings) {
   return { label: 'To check', icon: 'information-outline', entries: warnings };
@@ -18,6 +21,7 @@ function hasEntries({ entries }) {
 
 function CountTile({ section, isSelected, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { label, entries, color = 'text' } = section;
   const count = formatNumber(entries.length);
   return (
@@ -25,7 +29,11 @@ function CountTile({ section, isSelected, onPress }) {
       role="tab"
       aria-label={`${label}: ${count}`}
       aria-selected={isSelected}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[
+        styles.tile,
+        { minWidth: MIN_TILE_WIDTH * fontScale },
+        isSelected && styles.selectedTile,
+      ]}
       onPress={onPress}
     >
       <Text variant="number" color={hasEntries(section) ? color : 'textMuted'}>
@@ -71,7 +79,7 @@ export function ResultList({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <View role="tablist" style={styles.row}>
+          <View role="tablist" style={[styles.row, styles.tileRow]}>
             {sections.map(section => (
               <CountTile
                 key={section.label}
@@ -117,11 +125,11 @@ export function ResultList({
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tileRow: { gap: SPACING.xs },
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    flexBasis: 0,
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,
