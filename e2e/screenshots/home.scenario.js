@@ -1,0 +1,51 @@
+import { HOST, PORTS } from '../../dev/config.js';
+import { createInventory } from '../../test/factories.js';
+import { openApp, setOffline } from '../support/app.js';
+import { createUser, test } from '../support/fixtures.js';
+import { captureState, captureVariants } from './capture.js';
+import {
+  openWorkshop,
+  pressButtons,
+  pressSystemBack,
+  stallRequests,
+} from './scenario-setup.js';
+
+test('Home of a new account', async ({ page }) => {
+  await openApp(page, await createUser({ isEmailVerified: false }));
+  await captureVariants(page, 'home-empty', 'Map your first cabinet');
+  await pressButtons(page, 'Start from sample cabinet');
+  await captureState(page, 'organizer-empty', '16 drawers · 0 items');
+  await pressButtons(page, 'Back', 'New organizer');
+  await captureVariants(page, 'home-limit', 'Upgrade for more organizers');
+});
+
+test('Home with organizers', async ({ page }) => {
+  await openWorkshop(page);
+  await captureVariants(page, 'home', /Sewing box/);
+  await pressButtons(page, 'Show as list');
+  await captureVariants(page, 'home-list', 'Sewing box');
+  await pressButtons(page, 'Sort');
+  await captureVariants(page, 'home-sort', 'Sort by');
+  await pressSystemBack(page);
+  await setOffline(page, true);
+  await captureState(page, 'home-offline', 'Offline');
+});
+
+test('Home before the first sync', async ({ page }) => {
+  const abortRequests = await stallRequests(
+    page,
+    `http://${HOST}:${PORTS.firestore}/**`,
+  );
+  await openApp(page, await createUser());
+  await captureState(page, 'home-loading', 'Loading your organizers');
+  abortRequests();
+  await captureState(page, 'home-error', 'Couldn’t load your organizers');
+});
+
+test('Home on the Free plan', async ({ page }) => {
+  const inventory = createInventory({ items: [{ stock: { Unsorted: 3 } }] });
+  await openApp(page, await createUser({ inventory, isEmailVerified: false }));
+  await captureVariants(page, 'home-cards', '1 item to put away');
+  await setOffline(page, true);
+  await captureState(page, 'home-offline-free', 'Connection needed');
+});

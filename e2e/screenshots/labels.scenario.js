@@ -1,0 +1,54 @@
+import { createDrawerUrl } from '#domain/drawer-links';
+import { createInventory } from '../../test/factories.js';
+import { getButton, openApp, setOffline } from '../support/app.js';
+import { createUser, test } from '../support/fixtures.js';
+import { captureState, captureVariants } from './capture.js';
+import {
+  denyPermission,
+  openWorkshop,
+  pressButtons,
+  pressSystemBack,
+  stallRequests,
+} from './scenario-setup.js';
+
+const UNKNOWN_DRAWER_URL = createDrawerUrl('drawerdex.test', 'unknown');
+
+test('label printing', async ({ page }) => {
+  await openWorkshop(page);
+  await pressButtons(page, /^Bench cabinet,/, 'Labels');
+  await getButton(page, /^Page 1 of/).waitFor();
+  await captureVariants(page, 'labels', 'Share PDF');
+  await pressButtons(page, /^Page 1 of/);
+  await captureVariants(page, 'labels-enlarged', 'Page 1');
+  await pressSystemBack(page);
+  await pressButtons(page, /^Printer offset/);
+  await captureVariants(page, 'labels-offset', 'Sideways');
+  await pressButtons(page, 'Done', /^Brother/);
+  await captureState(page, 'labels-roll', 'Share PDF');
+  await pressButtons(page, /^Drawers/);
+  await captureVariants(page, 'labels-drawers', 'Choose drawers');
+  await pressButtons(page, 'None', 'Done');
+  await captureState(page, 'labels-empty', 'No drawers chosen');
+});
+
+test('a label preview that does not load', async ({ page }) => {
+  await openApp(page, await createUser({ inventory: createInventory() }));
+  const abortRequests = await stallRequests(page, '**/fonts/IBMPlexSans-*');
+  await pressButtons(page, /^Bench cabinet,/, 'Labels');
+  await captureState(page, 'labels-loading', 'Preparing the preview');
+  abortRequests();
+  await captureState(page, 'labels-error', 'couldn’t be prepared');
+});
+
+test('the label scanner', async ({ page }) => {
+  await openApp(page, await createUser({ plan: 'pro' }));
+  await pressButtons(page, 'Scan');
+  await captureVariants(page, 'scanner', 'Point at a drawer label');
+  await denyPermission(page, 'camera');
+  await pressButtons(page, 'Back', 'Scan');
+  await captureState(page, 'scanner-denied', 'Camera access is off');
+  await page.evaluate(url => previewDevice.openLink(url), UNKNOWN_DRAWER_URL);
+  await captureState(page, 'drawer-link-not-found', 'Drawer not found');
+  await setOffline(page, true);
+  await captureState(page, 'drawer-link-offline', 'Connection needed');
+});
