@@ -1,6 +1,7 @@
 import { Button } from '../../common/button.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { useServices } from '../../common/services-context.js';
+import { useBackHandler } from '../../common/use-back-handler.js';
 import { useOverlays } from '../../common/use-overlays.js';
 import { useAuthState } from '../../store/auth/auth-context.js';
 import { useServerMutation } from '../../store/server-hooks.js';
@@ -24,6 +25,7 @@ export function PasswordScreen({ message, onConfirmed, onBack }) {
       onConfirmed?.();
     },
   });
+  useBackHandler(Boolean(onBack), onBack);
 
   return (
     <ScrollScreen

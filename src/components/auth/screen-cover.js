@@ -20,6 +20,10 @@ export function ScreenCover({ cover, children }) {
         collapsable={false}
         // A restored screen may focus a field by itself.
         onFocus={isCovered ? () => Keyboard.dismiss() : undefined}
+        // A hardware keyboard can press a hidden button despite pointerEvents.
+        onClickCapture={
+          isCovered ? event => event.stopPropagation() : undefined
+        }
       >
         {children}
       </View>

@@ -122,6 +122,17 @@ test('unlocks with the account password on a phone without a passcode', async ()
   expect(await screen.findByText('App lock')).toBeOnTheScreen();
 });
 
+test('returns from the password screen on Android Back', async () => {
+  const { services, user } = await renderAccount({ promptResult: 'cancelled' });
+  await user.press(
+    screen.getByRole('button', { name: 'Use account password' }),
+  );
+
+  await act(() => services.simulate.pressBack());
+
+  expect(screen.getByText(LOCK_HEADING)).toBeOnTheScreen();
+});
+
 test.each([
   ['success', true],
   ['cancelled', false],
