@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { AppErrorBoundary } from '../common/app-error-boundary.js';
 import { NoticeHost } from '../common/notices.js';
 import { OverlayProvider } from '../common/overlay-host.js';
-import { ScreenBannerContext } from '../common/screen.js';
 import { ThemeProvider } from '../common/theme.js';
 import { useOverlays } from '../common/use-overlays.js';
 import { AppLockGate } from '../features/app-lock/app-lock-gate.js';
 import { SignInGate } from '../features/auth/sign-in-gate.js';
 import { ConnectionGate } from '../features/sync-status/connection-gate.js';
-import { SyncBanner } from '../features/sync-status/sync-banner.js';
+import { SyncBannerProvider } from '../features/sync-status/sync-banner.js';
 import { useRefusalNotices } from '../features/sync-status/use-refusal-notices.js';
 import { useAccountTheme } from '../store/device-theme.js';
 import { useSession } from '../store/hooks.js';
@@ -17,8 +16,6 @@ import { loadNavigationState, saveRoutes } from './route-persistence.js';
 import { RouteStack } from './route-stack.js';
 import { signedInRoutes } from './routes.js';
 import { ThemedNavigationContainer } from './themed-navigation-container.js';
-
-const SYNC_BANNER = <SyncBanner />;
 
 export function SignedInNavigator(pendingRouteProps) {
   const session = useSession();
@@ -49,9 +46,9 @@ function RestoredStack(pendingRouteProps) {
         <SignInGate>
           <ConnectionGate>
             <OverlayProvider>
-              <ScreenBannerContext value={SYNC_BANNER}>
+              <SyncBannerProvider>
                 <RouteStack routes={signedInRoutes} />
-              </ScreenBannerContext>
+              </SyncBannerProvider>
               {isReady && <PendingRouteOpener {...pendingRouteProps} />}
             </OverlayProvider>
             <NoticeHost />

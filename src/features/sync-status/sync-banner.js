@@ -1,16 +1,24 @@
+import { useMemo } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatCount } from '#domain/text';
 import { Banner } from '../../common/banner.js';
+import { ScreenBannerContext } from '../../common/screen.js';
 import { useSessionState } from '../../store/hooks.js';
 import { useDelayedFlag } from './use-delayed-flag.js';
 
 // A working connection acknowledges an edit sooner, so the banner stays hidden.
 export const SLOW_SYNC_DELAY_MS = 8000;
 
-export function SyncBanner() {
-  const isOnline = useSessionState(state => state.isOnline);
+/** Gives every screen the banner. They share one delay, so navigating does not restart it. */
+export function SyncBannerProvider({ children }) {
   const hasPendingChanges = useSessionState(state => state.pendingCount > 0);
   const isSlow = useDelayedFlag(hasPendingChanges, SLOW_SYNC_DELAY_MS);
+  const banner = useMemo(() => <SyncBanner isSlow={isSlow} />, [isSlow]);
+  return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
+}
+
+function SyncBanner({ isSlow }) {
+  const isOnline = useSessionState(state => state.isOnline);
   return (
     <>
       {(!isOnline || isSlow) && <PendingBanner isOnline={isOnline} />}

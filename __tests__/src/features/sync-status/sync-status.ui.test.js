@@ -83,6 +83,18 @@ test('shows the pending count when the server does not acknowledge', async () =>
   expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
 });
 
+test('keeps showing the pending count on the next screen', async () => {
+  const { user } = await renderApp({
+    inventory,
+    prepareSession: queueEditOnFailingServer,
+  });
+  await advanceTime(SLOW_SYNC_DELAY_MS);
+
+  await user.press(screen.getByRole('button', { name: 'Account' }));
+
+  expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
+});
+
 test('syncs on Retry', async () => {
   const { user, services, server } = await renderApp({
     inventory,
