@@ -98,6 +98,17 @@ describe('a stored item', () => {
     },
   );
 
+  test('is listed when the file puts it in another drawer', async () => {
+    const session = await createSessionWithItems({ stock: { B2: 4 } });
+
+    const { warnings } = planText(
+      session,
+      `${HEADER}\nM3 nut,Bench cabinet,A1,4`,
+    );
+
+    expect(warnings[0].message).toContain('You also have 4');
+  });
+
   test('gets a row without a location in its only drawer', async () => {
     const session = await createSessionWithItems({ stock: { B2: 4 } });
 

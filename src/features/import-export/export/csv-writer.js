@@ -29,6 +29,7 @@ function getLocationValues(drawer) {
     organizerName: drawer.organizer.name,
     drawerLabel: drawer.label || drawer.address,
     drawerAddress: drawer.address,
+    storedLabel: drawer.label,
     rowSpan: drawer.rowSpan,
     colSpan: drawer.colSpan,
     rowCount: drawer.organizer.rowCount,

@@ -3,6 +3,7 @@
 // `{ drawerId, quantity, oldQuantity? }`, with the quantity after the import.
 
 import omitBy from 'lodash/omitBy.js';
+import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
 import { findPlacement } from '../../../store/selectors.js';
@@ -103,6 +104,21 @@ function planPlacement({ drawerId, quantity }, item, quantityMode) {
   return { drawerId, oldQuantity, quantity: baseQuantity + quantity };
 }
 
+/** A row that names another drawer looks like a move, but removes no stock. */
+function warnOfUnlistedStock(row, item, placements, { addWarning }) {
+  const drawerIds = placements.map(({ drawerId }) => drawerId);
+  const hasNewDrawer = drawerIds.some(id => !findPlacement(item, id));
+  const unlistedQuantity = sumBy(item.placements, ({ drawerId, quantity }) =>
+    drawerIds.includes(drawerId) ? 0 : quantity,
+  );
+  if (hasNewDrawer && unlistedQuantity > 0) {
+    addWarning(
+      row,
+      `You also have ${unlistedQuantity} in a place that the file doesn’t list. They stay there.`,
+    );
+  }
+}
+
 export function isPlacementChanged({ quantity, oldQuantity }) {
   return quantity !== oldQuantity;
 }
@@ -120,6 +136,9 @@ export function planStoredItem(group, match, context) {
   );
   const isChanged =
     Object.keys(fields).length > 0 || placements.some(isPlacementChanged);
+  if (isChanged && quantityMode === 'replace' && group.hasLocation) {
+    warnOfUnlistedStock(group.row, item, placements, context);
+  }
   return {
     status: isChanged ? 'updated' : 'unchanged',
     name: item.name,

@@ -39,5 +39,5 @@ export function QuestionCard({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  container: { gap: SPACING.sm, marginTop: SPACING.xs },
 });

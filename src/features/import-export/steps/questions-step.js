@@ -136,7 +136,7 @@ export function QuestionsStep({ draft, onContinue, ...screenProps }) {
     (!organizerQuestion || Boolean(organizerQuestion.selectedKey));
   return (
     <ScrollScreen
-      title="Before the preview"
+      title="A few questions"
       {...screenProps}
       footer={
         <Button
