@@ -41,10 +41,16 @@ export function selectPhotoUrls(inventory) {
     .filter(Boolean);
 }
 
-export function selectItemByBarcode(inventory, barcode, excludedItemId) {
-  const item = listActiveRecords(inventory, 'items', 'barcode', barcode)
-    .filter(({ id }) => id !== excludedItemId)
+export function selectItemsByBarcode(inventory, barcode) {
+  return listActiveRecords(inventory, 'items', 'barcode', barcode)
     .map(({ id }) => selectItem(inventory, id))
-    .find(candidate => candidate && candidate.role !== 'guest');
+    .filter(Boolean);
+}
+
+/** Ignores the items that the user sees only as a guest. */
+export function selectItemByBarcode(inventory, barcode, excludedItemId) {
+  const item = selectItemsByBarcode(inventory, barcode).find(
+    ({ id, role }) => id !== excludedItemId && role !== 'guest',
+  );
   return item ?? null;
 }
