@@ -6,10 +6,9 @@ import { deleteAuthUser } from './auth-user.js';
 import { requireRecentPassword } from './password-claim.js';
 import { getSecondFactorReference } from './second-factor.js';
 
-async function deleteUserData(dependencies, caller) {
+async function deleteUserData(dependencies, userId) {
   const { firestore } = dependencies;
-  const { userId } = caller;
-  await removeUserFromSharing(dependencies, caller);
+  await removeUserFromSharing(dependencies, { userId });
   await eraseInventoryMedia(dependencies, userId);
   await deleteBillingData(dependencies, userId);
   await firestore.recursiveDelete(firestore.doc(`inventories/${userId}`));
@@ -21,20 +20,22 @@ async function deleteUserData(dependencies, caller) {
  * Every step is idempotent. The second factor protects the data until it is
  * deleted, and the Auth user is deleted last, so that a retry can sign in.
  */
-export async function deleteAccount(dependencies, caller) {
-  const { auth, firestore, getNow } = dependencies;
-  const { userId } = caller;
-  requireSecondFactor(caller);
-  requireRecentPassword(caller.token, getNow());
-
-  await deleteUserData(dependencies, caller);
+export async function eraseAccount(dependencies, userId) {
+  const { auth, firestore } = dependencies;
+  await deleteUserData(dependencies, userId);
   await firestore
     .batch()
     .delete(firestore.doc(`access/${userId}`))
     .delete(getSecondFactorReference(firestore, userId))
     .commit();
   // The user's devices could write until the access document was deleted.
-  await deleteUserData(dependencies, caller);
+  await deleteUserData(dependencies, userId);
   await deleteAuthUser(auth, userId);
+}
+
+export async function deleteAccount(dependencies, caller) {
+  requireSecondFactor(caller);
+  requireRecentPassword(caller.token, dependencies.getNow());
+  await eraseAccount(dependencies, caller.userId);
   return {};
 }
