@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getTextField, pressButton } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function getTextField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function signUp(page) {
   await page.goto('/');
