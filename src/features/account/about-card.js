@@ -3,16 +3,17 @@ import { Card } from '../../common/card.js';
 import { Icon } from '../../common/icon.js';
 import { Row } from '../../common/row.js';
 import { useServices } from '../../common/services-context.js';
+import { LEGAL_PAGES, useOpenWebPage } from '../../components/legal-links.js';
 
 const WEB_PAGES = [
-  { title: 'Privacy policy', path: 'privacy' },
-  { title: 'Terms of use', path: 'terms' },
-  { title: 'How deletion works', path: 'delete-account' },
+  ...LEGAL_PAGES,
+  { title: 'How deletion works', path: '/delete-account' },
 ];
 
 export function AboutCard() {
   const navigation = useNavigation();
-  const { config, links } = useServices();
+  const { config } = useServices();
+  const openWebPage = useOpenWebPage();
   return (
     <Card>
       {WEB_PAGES.map(({ title, path }) => (
@@ -21,7 +22,7 @@ export function AboutCard() {
           role="link"
           title={title}
           accessory={<Icon name="open-in-new" size={20} color="textMuted" />}
-          onPress={() => links.openUrl(`https://${config.linkHost}/${path}`)}
+          onPress={() => openWebPage(path)}
         />
       ))}
       <Row

@@ -15,6 +15,7 @@ import {
 import { PasswordField } from '../../components/auth/credential-fields.js';
 import { passwordFormSchema } from '../../components/auth/credential-schemas.js';
 import { StepIntro } from '../../components/auth/step-intro.js';
+import { showOpenFailure } from '../../components/legal-links.js';
 import { useAuthState } from '../../store/auth/auth-context.js';
 import { getErrorMessage } from '../../store/error-messages.js';
 import {
@@ -113,7 +114,7 @@ function SubscriptionRow() {
       title={isSubscriber ? 'Cancel your subscription' : 'Have a subscription?'}
       subtitle="Your app store keeps billing until you cancel there"
       hasChevron
-      onPress={() => billing.openSubscriptionSettings()}
+      onPress={() => billing.openSubscriptionSettings().catch(showOpenFailure)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { ScrollScreen } from '../../common/screen.js';
 import { FormTextField } from '../../common/text-field.js';
+import { Text } from '../../common/text.js';
 import {
   AuthFormError,
   AuthSubmitButton,
@@ -14,6 +15,7 @@ import {
   signUpFormSchema,
 } from '../../components/auth/credential-schemas.js';
 import { StepIntro } from '../../components/auth/step-intro.js';
+import { LegalLinks } from '../../components/legal-links.js';
 import { useAuthState } from '../../store/auth/auth-context.js';
 
 export function SignUpScreen({ route }) {
@@ -57,6 +59,10 @@ export function SignUpScreen({ route }) {
         autoComplete="new-password"
         onSubmit={submitForm}
       />
+      <Text variant="detail" color="textMuted">
+        By creating an account, you accept the terms of use.
+      </Text>
+      <LegalLinks />
     </ScrollScreen>
   );
 }

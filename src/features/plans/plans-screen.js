@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { PLAN_IDS, isPaidPlan } from '#domain/plans';
 import { findProduct } from '#domain/products';
 import { Banner } from '../../common/banner.js';
-import { Button, ButtonRow } from '../../common/button.js';
 import { Card } from '../../common/card.js';
 import { Chip, ChipRow } from '../../common/chip.js';
-import { showNotice } from '../../common/notices.js';
 import { Row } from '../../common/row.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { useServices } from '../../common/services-context.js';
 import { Text } from '../../common/text.js';
+import { LegalLinks, showOpenFailure } from '../../components/legal-links.js';
 import { useSessionState } from '../../store/hooks.js';
 import { useServerQuery } from '../../store/server-hooks.js';
 import { CurrentPlan } from './current-plan.js';
@@ -22,10 +21,6 @@ import {
 import { describeRenewalTerms } from './plan-text.js';
 import { PurchaseAction } from './purchase-action.js';
 import { useBillingRequest } from './use-billing-request.js';
-
-function showOpenFailure() {
-  showNotice({ message: 'Couldn’t open that page.', tone: 'danger' });
-}
 
 function PeriodChips({ offers, period, onChange }) {
   const savingPercent = getYearlySavingPercent(offers);
@@ -46,28 +41,13 @@ function PeriodChips({ offers, period, onChange }) {
 }
 
 function RenewalTerms() {
-  const { billing, config, links } = useServices();
-  const openPage = path =>
-    links.openUrl(`https://${config.linkHost}${path}`).catch(showOpenFailure);
+  const { billing } = useServices();
   return (
     <>
       <Text variant="label" color="textMuted">
         {describeRenewalTerms(billing.storeId)}
       </Text>
-      <ButtonRow>
-        <Button
-          label="Terms of use"
-          variant="text"
-          role="link"
-          onPress={() => openPage('/terms')}
-        />
-        <Button
-          label="Privacy policy"
-          variant="text"
-          role="link"
-          onPress={() => openPage('/privacy')}
-        />
-      </ButtonRow>
+      <LegalLinks />
     </>
   );
 }

@@ -1,17 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createAuthError, TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { renderApp } from '../../../../test/render-app.js';
+import { seedAccount } from '../../../../test/server-accounts.js';
 
 const CREDENTIALS = {
   Email: TEST_ACCOUNT.email,
   Password: TEST_ACCOUNT.password,
 };
 
+let server;
 let services;
 let user;
 
 beforeEach(async () => {
-  ({ services, user } = await renderApp({ isSignedIn: false }));
+  ({ server, services, user } = await renderApp({ isSignedIn: false }));
 });
 
 async function submitForm(buttonName, valuesByLabel = {}) {
@@ -89,6 +91,9 @@ describe('Sign up', () => {
   );
 
   test('opens Home for a new account', async () => {
+    // The real initializeAccount creates these documents.
+    await seedAccount(server, 'user-2');
+
     await submitForm('Create account', NEW_ACCOUNT);
 
     expect(await findHomeScreen()).toBeOnTheScreen();
@@ -100,6 +105,14 @@ describe('Sign up', () => {
     expect(
       await screen.findByText('Use at least 8 characters.'),
     ).toBeOnTheScreen();
+  });
+
+  test('links to the terms of use', async () => {
+    await user.press(screen.getByRole('link', { name: 'Terms of use' }));
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(
+      `https://${services.config.linkHost}/terms`,
+    );
   });
 
   test('reports a registered email', async () => {
