@@ -13,6 +13,7 @@ import { createSharingFunctions } from './sharing/functions.js';
  * and `auth` and the outside clients; `secrets` are Secret Manager keys to mount.
  */
 export function createFunctions({ secrets = [], ...services }) {
+  // Every instance creates all of the clients at startup, so each needs every secret.
   setGlobalOptions({ secrets, memory: '512MiB' });
   const dependencies = {
     documentStore: createDocumentStore(services.firestore),

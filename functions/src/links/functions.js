@@ -1,5 +1,6 @@
 import { onRequest } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
+import { LINK_CONFIG_KEYS } from './link-config.js';
 import { createLinkResponse } from './link-routes.js';
 
 const SECURITY_HEADERS = {
@@ -12,14 +13,16 @@ const SECURITY_HEADERS = {
 
 export function createLinkFunctions({ linkConfig }) {
   return {
-    // This function is public and uses none of the secrets.
-    links: onRequest({ secrets: [] }, ({ path }, response) => {
+    links: onRequest(({ path }, response) => {
       const { status, body, missingOptions } = createLinkResponse(
         linkConfig,
         path,
       );
       if (missingOptions) {
-        logError(`${path} requires linkConfig: ${missingOptions.join(', ')}`);
+        const missingKeys = missingOptions.map(name => LINK_CONFIG_KEYS[name]);
+        logError(
+          `Missing configuration for ${path}: ${missingKeys.join(', ')}`,
+        );
       }
       response
         .status(status)
