@@ -31,9 +31,9 @@ export function listStripFrames(labels, pageSize) {
   let pageIndex = 0;
   let x = PAGE_MARGIN;
   let y = PAGE_MARGIN;
-  return labels.map(({ colSpan = 1 }) => {
+  return labels.map(({ colSpan }) => {
     const width =
-      Math.min(colSpan, MAX_STRIP_COL_SPAN) * MODULAR_GRID_PITCH -
+      Math.min(colSpan ?? 1, MAX_STRIP_COL_SPAN) * MODULAR_GRID_PITCH -
       STRIP_CLEARANCE;
     if (x + width > pageSize.width - PAGE_MARGIN) {
       x = PAGE_MARGIN;

@@ -1,10 +1,27 @@
 import { Duplex, PDFDocument, PrintScaling } from 'pdf-lib';
+import { z } from 'zod';
 import { parseLabelFont } from './label-font.js';
 import { layOutLabels } from './label-layout.js';
 import { drawCode, drawCutMarks } from './pdf-graphics.js';
 import { createTextRenderer } from './pdf-text.js';
 
 const LABELS_PER_PROGRESS_REPORT = 8;
+
+const labelSchema = z.object({
+  url: z.string().min(1),
+  drawerLabel: z.string().nullish(),
+  drawerAddress: z.string().nullish(),
+  organizerName: z.string().nullish(),
+  colSpan: z.int().positive().nullish(),
+});
+
+const inputSchema = z.object({
+  labels: z.array(labelSchema).min(1),
+  fontBytes: z.custom(
+    bytes => bytes?.byteLength > 0,
+    'Invalid input: expected the bytes of a font file',
+  ),
+});
 
 async function createPrintDocument() {
   const pdfDocument = await PDFDocument.create();
@@ -32,8 +49,9 @@ export async function createLabelPdf({
   onProgress,
   ...layoutOptions
 }) {
-  if (labels.length === 0) {
-    throw new RangeError('labels must contain at least one label, received 0');
+  const { error } = inputSchema.safeParse({ labels, fontBytes });
+  if (error) {
+    throw new TypeError(z.prettifyError(error));
   }
   const font = parseLabelFont(fontBytes);
   const { pageSize, pages } = layOutLabels({ ...layoutOptions, labels, font });

@@ -89,12 +89,13 @@ describe('modular strips', () => {
   const options = { formatId: 'modular-strip' };
 
   test.each([
+    [null, 36],
     [1, 36],
     [2, 78],
     [6, 246],
     [12, 246],
   ])(
-    'makes the strip for colSpan %i %i mm wide',
+    'makes the strip for colSpan %p %i mm wide',
     (colSpan, expectedWidthMm) => {
       const { frame } = layOutSingleLabel({ colSpan }, options);
 
@@ -162,6 +163,30 @@ describe('text', () => {
     );
   });
 
+  test.each([
+    ['Resistors/capacitors/diodes', 'Resistors/'],
+    ['M3-stainless-socket-head', 'M3-stainless-'],
+    ['100Ω,220Ω,1kΩ,2.2kΩ,4.7kΩ', '100Ω,220Ω,1kΩ,'],
+    ['Stainless bolts 1/4-20 UNC', 'Stainless bolts'],
+    ['Assorted nitrile O-rings', 'Assorted nitrile'],
+  ])('wraps %s after %s', (drawerLabel, expectedFirstLine) => {
+    expect(listTexts({ drawerLabel })[0]).toBe(expectedFirstLine);
+  });
+
+  test('keeps a title that must break inside a word larger than the detail', () => {
+    const { textLines } = layOutSingleLabel({
+      drawerLabel: 'Donaudampfschifffahrtsgesellschaftsteile',
+    });
+
+    expect(textLines[0].fontSize).toBeGreaterThan(textLines.at(-1).fontSize);
+  });
+
+  test.each(['🇩🇪', '👍🏽', '👩‍🔧'])('never wraps inside %s', emoji => {
+    const [firstLine] = listTexts({ drawerLabel: `M3${emoji.repeat(7)}` });
+
+    expect(firstLine.replaceAll(emoji, '')).toBe('M3');
+  });
+
   test('wraps Chinese text between characters', () => {
     const texts = listTexts({ drawerLabel: '不锈钢内六角螺丝和螺母' });
 
@@ -175,6 +200,15 @@ describe('text', () => {
     );
 
     expect(texts.at(-1)).toMatch(/…$/);
+  });
+
+  test('leaves no blank line after a character that is wider than the label', () => {
+    const texts = listTexts(
+      { drawerLabel: `a${'\u0301'.repeat(30)} `.repeat(2) },
+      { formatId: 'modular-strip' },
+    );
+
+    expect(texts).not.toContain('');
   });
 
   test('composes accents and replaces control characters', () => {

@@ -97,11 +97,7 @@ function createBoxRenderer(widthEm = 1) {
     })
       .png()
       .toBuffer();
-    return {
-      ...size,
-      pngBytes: Uint8Array.from(png),
-      baseline: fontSize * 0.9,
-    };
+    return { pngBytes: Uint8Array.from(png), baseline: fontSize * 0.9 };
   });
 }
 
@@ -268,8 +264,11 @@ test('reports progress up to 1', async () => {
   expect(onProgress.mock.calls.flat()).toEqual([0.4, 0.8, 1]);
 });
 
-test('rejects an empty list of labels', async () => {
-  await expect(printPages({ labels: [] })).rejects.toThrow(
-    'labels must contain at least one label',
-  );
+test.each([
+  ['labels', { labels: [] }],
+  ['labels[0].url', { labels: createLabels(1, { url: '' }) }],
+  ['labels[0].colSpan', { labels: createLabels(1, { colSpan: 0 }) }],
+  ['fontBytes', { fontBytes: undefined }],
+])('names %s when it is invalid', async (parameterName, options) => {
+  await expect(printPages(options)).rejects.toThrow(`at ${parameterName}`);
 });
