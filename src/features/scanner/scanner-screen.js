@@ -11,8 +11,8 @@ import { useServices } from '../../common/services-context.js';
 import { ThemeProvider } from '../../common/theme.js';
 import { useOverlays } from '../../common/use-overlays.js';
 import { CodeScanner } from '../../components/barcodes/code-scanner.js';
-import { useSession } from '../../store/hooks.js';
-import { selectItemByBarcode } from '../../store/photos/photo-selectors.js';
+import { useSession, useSessionState } from '../../store/hooks.js';
+import { selectItemsByBarcode } from '../../store/photos/photo-selectors.js';
 import { selectDrawerByQrCode } from '../../store/selectors.js';
 
 const SYMBOLOGIES = ['qr', ...BARCODE_SYMBOLOGIES];
@@ -20,6 +20,7 @@ const SYMBOLOGIES = ['qr', ...BARCODE_SYMBOLOGIES];
 export function ScannerScreen({ navigation }) {
   const { config } = useServices();
   const { inventory } = useSession();
+  const hasSynced = useSessionState(state => state.hasSynced);
   const { showConfirmation } = useOverlays();
   const [isPrompting, setIsPrompting] = useState(false);
   const isActive = useIsFocused() && !isPrompting;
@@ -48,15 +49,6 @@ export function ScannerScreen({ navigation }) {
     }
   }
 
-  function openProduct(barcode) {
-    const item = selectItemByBarcode(inventory, barcode);
-    if (item) {
-      navigation.replace('ItemDetail', { itemId: item.id });
-    } else {
-      offerNewItem(barcode);
-    }
-  }
-
   function handleLabelScan(url) {
     const qrCode = parseDrawerUrl(config.linkHost, url);
     if (!qrCode) {
@@ -71,7 +63,16 @@ export function ScannerScreen({ navigation }) {
     if (!barcode) {
       return INVALID_BARCODE_MESSAGE;
     }
-    openProduct(barcode);
+    if (!hasSynced) {
+      return 'Your inventory is still loading. Scan again in a moment.';
+    }
+    const items = selectItemsByBarcode(inventory, barcode);
+    const item = items.find(({ role }) => role !== 'guest') ?? items[0];
+    if (item) {
+      navigation.replace('ItemDetail', { itemId: item.id });
+    } else {
+      offerNewItem(barcode);
+    }
     return null;
   }
 

@@ -8,6 +8,7 @@ import {
 } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
+import { createFakeDeviceServices } from '../../../../test/fake-device-services.js';
 import { renderApp } from '../../../../test/render-app.js';
 import { seedAccount, setAccess } from '../../../../test/server-accounts.js';
 
@@ -27,11 +28,19 @@ const NOT_FOUND_TITLE = 'Drawer not found or not shared with you';
 const findButton = name => screen.findByRole('button', { name });
 const findDrawerTitle = () => screen.findByText('Adhesives');
 
+async function addShare({ server }) {
+  const ownerId = 'other-owner';
+  await seedAccount(server, ownerId, { inventory: INVENTORY });
+  const shares = [{ shareId: 'share-1', ownerId, organizerId: ORGANIZER_ID }];
+  await act(() => setAccess(server, TEST_ACCOUNT.id, { shares }));
+}
+
 describe('scanner', () => {
-  async function renderAndScan(value, symbology) {
+  async function renderAndScan(value, symbology, services) {
     const app = await renderApp({
       inventory: INVENTORY,
       functions: { lookUpBarcode: () => ({ product: null }) },
+      services,
     });
     await app.user.press(await findButton('Scan'));
     await scanCode(app, value, symbology);
@@ -73,6 +82,30 @@ describe('scanner', () => {
     ).toBeOnTheScreen();
   });
 
+  test('opens the item of a barcode that the user sees as a guest', async () => {
+    const app = await renderApp();
+    await addShare(app);
+    await findButton(/^Bench cabinet/);
+    await app.user.press(await findButton('Scan'));
+
+    await scanCode(app, KNOWN_BARCODE, 'ean-13');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Wood glue' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers no new item before the first sync', async () => {
+    await renderAndScan(KNOWN_BARCODE, 'ean-13', {
+      openStorage: createFakeDeviceServices().openStorage,
+      database: { subscribeToDocument: () => jest.fn() },
+    });
+
+    expect(
+      screen.getByText(/^Your inventory is still loading/),
+    ).toBeOnTheScreen();
+  });
+
   test('starts a new item from an unknown barcode', async () => {
     const { user } = await renderAndScan(UNKNOWN_BARCODE, 'ean-13');
 
@@ -106,7 +139,6 @@ describe('drawer link', () => {
 
   /** Opens a link to a new share, whose every download first awaits `beforeDownload`. */
   async function openLinkToNewShare(beforeDownload) {
-    const ownerId = 'other-owner';
     const app = await renderApp({
       functions: {
         async getSharedOrganizer(request) {
@@ -115,9 +147,7 @@ describe('drawer link', () => {
         },
       },
     });
-    await seedAccount(app.server, ownerId, { inventory: INVENTORY });
-    const shares = [{ shareId: 'share-1', ownerId, organizerId: ORGANIZER_ID }];
-    await act(() => setAccess(app.server, TEST_ACCOUNT.id, { shares }));
+    await addShare(app);
     await openLink(app, LABEL_URL);
     return app;
   }
