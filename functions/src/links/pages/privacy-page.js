@@ -32,13 +32,14 @@ export function renderPrivacyPage({
 <h2>Who can see your inventory</h2>
 <ul>
 <li><strong>Household members</strong> can see and edit all of it, and see your name and email address.</li>
-<li><strong>Guests</strong> can view the one organizer you share with them, with its items and photos.</li>
+<li><strong>Guests</strong> can view the one organizer you share with them, with its items, notes and photos.</li>
+<li><strong>Anyone you invite</strong> gets an email with your name and email address.</li>
 <li><strong>Someone who scans a label</strong> without access sees nothing about the drawer. The code holds only a random identifier.</li>
 </ul>
 
 <h2>Photo search</h2>
 <p>Only if you agree, an outside AI service${renderProviderSuffix(photoDescriberName)} receives the item photos you add, earlier ones included, and each photo you search with. It returns a description, and isn’t told who you are. We keep the descriptions of item photos. We don’t keep search photos.</p>
-<p>You can turn this off under Account › Photo search. No more photos are sent after that. Existing descriptions stay until you remove their photos.</p>
+<p>You can turn this off under Account › Photo search. No more photos are sent after that. An existing description is erased ${RETENTION_DAY_COUNT} days after you remove its photo.</p>
 
 <h2>Other services</h2>
 <ul>
