@@ -3,6 +3,7 @@ import { formatCount } from '#domain/text';
 export const MAX_FILE_SIZE_MB = 10;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
+export const MAX_COLUMN_COUNT = 1000;
 
 /** Rejects a whole file. `getErrorMessage` returns its `userMessage`. */
 export class ImportFileError extends Error {
@@ -26,6 +27,15 @@ export function checkRowCount(rowCount) {
     throw new ImportFileError(
       `rowCount must be at most ${MAX_ROW_COUNT}, received ${rowCount}`,
       `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}. Split it into smaller files and import them one by one.`,
+    );
+  }
+}
+
+export function checkColumnCount(columnCount) {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new ImportFileError(
+      `columnCount must be at most ${MAX_COLUMN_COUNT}, received ${columnCount}`,
+      `This file has more than ${formatCount(MAX_COLUMN_COUNT, 'column')}. Remove the ones that you don’t need.`,
     );
   }
 }

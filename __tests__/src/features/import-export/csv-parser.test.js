@@ -156,6 +156,7 @@ test.each([
   ['no content', Buffer.from(' \n'), /empty/],
   ['only a header', Buffer.from('name,qty\n'), /no rows/],
   ['over 10 MB', Buffer.alloc(10 * 1024 * 1024 + 1), /10 MB/],
+  ['1,001 columns', Buffer.from('size,'.repeat(1001)), /1,000 columns/],
   ['50,001 rows', Buffer.from('Nut\n'.repeat(50_001)), /50,000 rows/],
 ])('rejects a file with %s', (description, bytes, expectedMessage) => {
   expect(parseInventoryCsv(bytes)).toMatchObject({

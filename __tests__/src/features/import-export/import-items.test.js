@@ -109,6 +109,14 @@ describe('a stored item', () => {
     expect(warnings[0].message).toContain('You also have 4');
   });
 
+  test('leaves Unsorted when the file names its drawer', async () => {
+    const session = await createSessionWithItems({ stock: { Unsorted: 4 } });
+
+    importText(session, `${HEADER}\nM3 nut,Bench cabinet,A1,4`);
+
+    expect(listStock(session)).toEqual(['M3 nut: A1 4']);
+  });
+
   test('gets a row without a location in its only drawer', async () => {
     const session = await createSessionWithItems({ stock: { B2: 4 } });
 

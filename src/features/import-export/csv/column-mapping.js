@@ -2,6 +2,7 @@
 // samples, fieldName }`, where a null `fieldName` means that it is not imported.
 
 import maxBy from 'lodash/maxBy.js';
+import { MAX_COLUMN_COUNT } from '../import-file.js';
 import { getCellText } from './cell-text.js';
 import { inferFieldsFromValues, isRowCounter } from './column-content.js';
 import { listDataRecords } from './csv-table.js';
@@ -24,10 +25,14 @@ function listSamples(records, columnIndex) {
   return samples;
 }
 
+/** A spreadsheet can pad each row with thousands of blank cells. */
 function listHeaders({ records, headerIndex }, hasHeader) {
-  return hasHeader
-    ? records[headerIndex].cells.map(cell => getCellText(cell) ?? '')
-    : maxBy(records, ({ cells }) => cells.length).cells.map(() => '');
+  const { cells } = hasHeader
+    ? records[headerIndex]
+    : maxBy(records, record => record.cells.length);
+  return cells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map(cell => (hasHeader && getCellText(cell)) || '');
 }
 
 function isWorthKeeping(column) {

@@ -1,6 +1,8 @@
+import findLastIndex from 'lodash/findLastIndex.js';
 import sumBy from 'lodash/sumBy.js';
 import Papa from 'papaparse';
 import {
+  checkColumnCount,
   checkRowCount,
   ImportFileError,
   MAX_ROW_COUNT,
@@ -80,6 +82,7 @@ export function readCsvTable(fileText) {
   if (records.length === 0) {
     throw new ImportFileError('fileText has no records', 'This file is empty.');
   }
+  checkColumnCount(findLastIndex(records[0].cells, hasText) + 1);
   const { headerIndex, hasHeader } = findHeader(records);
   checkRowCount(records.length - (hasHeader ? headerIndex + 1 : 0));
   return { records, delimiter, headerIndex, hasHeader };

@@ -7,7 +7,7 @@ import {
 } from '#domain/changes';
 import { organizerFieldsSchema } from '#domain/schemas';
 import { deriveRecordId } from '../plan/destination.js';
-import { isPlacementChanged } from '../plan/item-plan.js';
+import { isPlacementChanged } from '../plan/placement-plan.js';
 
 function createOrganizerChanges(organizer) {
   const fields = pick(organizer, Object.keys(organizerFieldsSchema.shape));

@@ -39,7 +39,7 @@ function createPositionedDrawer({ label, labelCell, positionCell, position }) {
   };
 }
 
-/** A label whose position is taken, as in a row copied in an export, is `displaced`. */
+/** A label whose position is taken, as in a row copied in an export, gets a free cell later. */
 function positionDrawers(references) {
   const drawers = [];
   const displacedReferences = [];

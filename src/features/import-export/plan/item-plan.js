@@ -3,10 +3,9 @@
 // `{ drawerId, quantity, oldQuantity? }`, with the quantity after the import.
 
 import omitBy from 'lodash/omitBy.js';
-import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
-import { findPlacement } from '../../../store/selectors.js';
+import { isPlacementChanged, planPlacements } from './placement-plan.js';
 
 const DETAIL_FIELD_NAMES = ['barcode', 'minQuantity', 'expiresOn', 'notes'];
 const ALL_FIELD_NAMES = ['name', 'brand', ...DETAIL_FIELD_NAMES];
@@ -77,68 +76,15 @@ function getChangedFields(row, { item, isIdMatch }, context) {
 }
 
 /**
- * A row without a location is about the item's total. It applies to the item's
- * only drawer; with several drawers, what they do not hold is Unsorted.
- */
-function getTargetPlacements({ placements, hasLocation }, item, quantityMode) {
-  if (hasLocation) {
-    return placements;
-  }
-  const [{ quantity }] = placements;
-  if (item.placements.length === 1) {
-    return [{ drawerId: item.placements[0].drawerId, quantity }];
-  }
-  const drawerQuantity =
-    item.totalQuantity - (findPlacement(item, null)?.quantity ?? 0);
-  return quantityMode === 'add'
-    ? placements
-    : [{ drawerId: null, quantity: quantity - drawerQuantity }];
-}
-
-function planPlacement({ drawerId, quantity }, item, quantityMode) {
-  // An empty Unsorted placement is hidden, which is not the same as missing.
-  const oldQuantity =
-    findPlacement(item, drawerId)?.quantity ??
-    (drawerId === null ? 0 : undefined);
-  const baseQuantity = quantityMode === 'add' ? (oldQuantity ?? 0) : 0;
-  return { drawerId, oldQuantity, quantity: baseQuantity + quantity };
-}
-
-/** A row that names another drawer looks like a move, but removes no stock. */
-function warnOfUnlistedStock(row, item, placements, { addWarning }) {
-  const drawerIds = placements.map(({ drawerId }) => drawerId);
-  const hasNewDrawer = drawerIds.some(id => !findPlacement(item, id));
-  const unlistedQuantity = sumBy(item.placements, ({ drawerId, quantity }) =>
-    drawerIds.includes(drawerId) ? 0 : quantity,
-  );
-  if (hasNewDrawer && unlistedQuantity > 0) {
-    addWarning(
-      row,
-      `You also have ${unlistedQuantity} in a place that the file doesn’t list. They stay there.`,
-    );
-  }
-}
-
-export function isPlacementChanged({ quantity, oldQuantity }) {
-  return quantity !== oldQuantity;
-}
-
-/**
  * @param match `{ item, isIdMatch }`. Only an id match can rename the item.
  * @param context `{ quantityMode, getCategoryId, addWarning }`
  */
 export function planStoredItem(group, match, context) {
   const { item } = match;
-  const { quantityMode } = context;
   const fields = getChangedFields(group.row, match, context);
-  const placements = getTargetPlacements(group, item, quantityMode).map(
-    placement => planPlacement(placement, item, quantityMode),
-  );
+  const placements = planPlacements(group, item, context);
   const isChanged =
     Object.keys(fields).length > 0 || placements.some(isPlacementChanged);
-  if (isChanged && quantityMode === 'replace' && group.hasLocation) {
-    warnOfUnlistedStock(group.row, item, placements, context);
-  }
   return {
     status: isChanged ? 'updated' : 'unchanged',
     name: item.name,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '#domain/text';
 import { CabinetMiniature } from '../../../canvas/cabinet-miniature.js';
@@ -12,6 +13,7 @@ import { QuestionCard } from './question-card.js';
 
 const THUMBNAIL_SIZE = SIZES.touchTarget;
 const MAX_NAME_LIST_LENGTH = 80;
+const COLLAPSED_ORGANIZER_COUNT = 3;
 
 const QUANTITY_MODE_OPTIONS = [
   {
@@ -52,12 +54,14 @@ function OrganizerLimitBanner({ names, isOwn }) {
 }
 
 function AdditionsCard({ plan: { newOrganizers, categoryWrites } }) {
+  const [visibleCount, setVisibleCount] = useState(COLLAPSED_ORGANIZER_COUNT);
+  const hiddenCount = newOrganizers.length - visibleCount;
   if (newOrganizers.length + categoryWrites.length === 0) {
     return null;
   }
   return (
     <Card>
-      {newOrganizers.map(organizer => (
+      {newOrganizers.slice(0, visibleCount).map(organizer => (
         <Row
           key={organizer.id}
           title={organizer.name}
@@ -71,6 +75,14 @@ function AdditionsCard({ plan: { newOrganizers, categoryWrites } }) {
           }
         />
       ))}
+      {hiddenCount > 0 && (
+        <Row
+          tone="primary"
+          icon="chevron-down"
+          title={formatCount(hiddenCount, 'more new organizer')}
+          onPress={() => setVisibleCount(Infinity)}
+        />
+      )}
       {categoryWrites.length > 0 && (
         <Row
           title={formatCount(categoryWrites.length, 'category', 'categories')}

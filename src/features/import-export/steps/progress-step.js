@@ -8,6 +8,7 @@ import { ProgressBar } from '../../../common/progress-bar.js';
 import { ScrollScreen } from '../../../common/screen.js';
 import { Text } from '../../../common/text.js';
 import { SPACING } from '../../../common/theme.js';
+import { useOverlays } from '../../../common/use-overlays.js';
 import { useSession } from '../../../store/hooks.js';
 import {
   endImportJob,
@@ -18,6 +19,7 @@ import {
 /** Runs the stored import job while it is mounted, from wherever the job stopped. */
 export function ProgressStep({ fileName, onEnd }) {
   const session = useSession();
+  const { showConfirmation } = useOverlays();
   const [progress, setProgress] = useState(() => getImportProgress(session));
   const [isStopped, setIsStopped] = useState(false);
 
@@ -39,18 +41,23 @@ export function ProgressStep({ fileName, onEnd }) {
     return () => clearTimeout(timeoutId);
   }, [session, progress, isStopped, onEnd]);
 
+  async function confirmStop() {
+    const isConfirmed = await showConfirmation({
+      title: 'Stop importing?',
+      message: 'Items that are already imported stay. The rest are left out.',
+      confirmLabel: 'Stop import',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    });
+    setIsStopped(isConfirmed);
+  }
+
   return (
     <ScrollScreen
       title="Import"
       subtitle={fileName}
       leading="none"
-      footer={
-        <Button
-          variant="secondary"
-          label="Stop"
-          onPress={() => setIsStopped(true)}
-        />
-      }
+      footer={<Button variant="secondary" label="Stop" onPress={confirmStop} />}
     >
       <View style={styles.content}>
         <IconTile icon="file-import-outline" size={72} />

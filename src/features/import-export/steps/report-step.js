@@ -30,7 +30,7 @@ function getOutcome({ remainingCount, importedItems, errors, failures }) {
   }
   if (failures.length + errors.length > 0) {
     return {
-      heading: 'Imported, with rows left out',
+      heading: 'Import finished',
       icon: 'playlist-check',
       color: 'warning',
     };
@@ -44,7 +44,9 @@ function getOutcome({ remainingCount, importedItems, errors, failures }) {
 
 function describeReport({ importedItems, organizerCount, unchangedCount }) {
   const unsortedCount = importedItems.filter(({ placements }) =>
-    placements.some(({ drawerId }) => drawerId === null),
+    placements.some(
+      ({ drawerId, quantity }) => drawerId === null && quantity > 0,
+    ),
   ).length;
   return [
     `${formatCount(importedItems.length, 'item')} imported.`,
