@@ -1,4 +1,5 @@
 import { AUTH_URL } from '../../dev/config.js';
+import { waitForMail } from '../../test/mail-inbox.js';
 import {
   getTextField,
   openApp,
@@ -48,7 +49,8 @@ test('sign-up', async ({ page }) => {
 });
 
 test('two-factor setup', async ({ page }) => {
-  await openApp(page, await createUser());
+  const user = await createUser();
+  await openApp(page, user);
   await pressButtons(page, 'Account', /^Two-factor sign-in/);
   await captureVariants(page, 'two-factor-setup', 'Add a second step');
   await pressButtons(page, 'Turn on');
@@ -56,6 +58,12 @@ test('two-factor setup', async ({ page }) => {
   await getTextField(page, 'Six-digit code').fill('000000');
   await page.getByRole('alert').waitFor();
   await captureState(page, 'two-factor-error', 'Enter your code');
+  const mail = await waitForMail({ to: user.email, subject: /code/ });
+  await getTextField(page, 'Six-digit code').fill(
+    mail.text.match(/\b\d{6}\b/)[0],
+  );
+  await pressButtons(page, 'Two-factor sign-in On');
+  await captureVariants(page, 'two-factor-on', 'Two-factor is on');
 });
 
 test('the lock screen', async ({ page }) => {

@@ -1,3 +1,5 @@
+import range from 'lodash/range.js';
+import { getOrganizerLimit } from '#domain/plans';
 import { HOST, PORTS } from '../../dev/config.js';
 import { createInventory } from '../../test/factories.js';
 import { openApp, setOffline } from '../support/app.js';
@@ -48,4 +50,14 @@ test('Home on the Free plan', async ({ page }) => {
   await captureVariants(page, 'home-cards', '1 item to put away');
   await setOffline(page, true);
   await captureState(page, 'home-offline-free', 'Connection needed');
+});
+
+test('Home at the limit of the Pro plan', async ({ page }) => {
+  const organizers = range(getOrganizerLimit('pro')).map(index => ({
+    name: `Cabinet ${index + 1}`,
+  }));
+  const inventory = createInventory({ organizers });
+  await openApp(page, await createUser({ plan: 'pro', inventory }));
+  await pressButtons(page, 'New organizer');
+  await captureState(page, 'home-limit-pro', 'Organizer limit reached');
 });

@@ -1,3 +1,4 @@
+import { createInventory } from '../../test/factories.js';
 import { chooseFile, openApp } from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
@@ -37,6 +38,15 @@ test('import', async ({ page }) => {
   await captureVariants(page, 'import-preview', 'M6 wing nut');
   await pressButtons(page, /^Import \d+ items/);
   await captureVariants(page, 'import-report', 'items imported');
+});
+
+test('import at the organizer limit', async ({ page }) => {
+  const file = createCsvFile('Name,Organizer,Drawer\nHose clamp,Garage,A1\n');
+  await openApp(page, await createUser({ inventory: createInventory() }));
+  await pressButtons(page, 'Account', 'Import');
+  await chooseFile(page, 'Choose a file', file);
+  await pressButtons(page, 'Continue');
+  await captureState(page, 'import-limit', 'Skipped');
 });
 
 test('export', async ({ page }) => {

@@ -31,6 +31,9 @@ test('an item photo and a search for it', async ({ page }) => {
   await chooseFile(page, 'Shutter', matchingImage);
   await getButton(page, 'Photo 1 of 1').waitFor();
   await captureVariants(page, 'item-editor-photo', 'Alerts');
+  await pressButtons(page, 'Photo 1 of 1');
+  await captureVariants(page, 'item-editor-photo-menu', 'Remove photo');
+  await pressSystemBack(page);
   await pressButtons(page, 'Save');
   await captureVariants(page, 'item-photo', 'Where it is');
   await pressButtons(page, /Photo 1 of 1/);
@@ -83,4 +86,22 @@ test('barcode entry', async ({ page }) => {
   await denyPermission(page, 'camera');
   await pressButtons(page, 'Take photo');
   await captureState(page, 'camera-denied', 'Camera access is off');
+});
+
+test('a barcode that an item already has', async ({ page }) => {
+  const items = [{ name: 'Wood glue', barcode: '0050000463916' }];
+  await openApp(
+    page,
+    await createUser({ inventory: createInventory({ items }) }),
+  );
+  await pressButtons(
+    page,
+    /^Bench cabinet,/,
+    /^A2,/,
+    'Add by barcode',
+    'Type it',
+  );
+  await getTextField(page, 'Barcode number').fill(items[0].barcode);
+  await pressButtons(page, 'Look up');
+  await captureVariants(page, 'barcode-known', 'Already in your inventory');
 });
