@@ -1,5 +1,5 @@
+import { foldText } from '#domain/text';
 import { TERM_TYPES } from './terms.js';
-import { foldText } from './tokenizer.js';
 import { completeUnitSpelling } from './units.js';
 import { hasTerm } from './vocabulary.js';
 

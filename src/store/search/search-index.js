@@ -1,19 +1,15 @@
+import { createSortKey } from '#domain/text';
 import { listSecondaryFields, NAME_WEIGHT } from './document-fields.js';
 import { createPosting } from './postings.js';
 import { QUERY_PLANNERS } from './query-plans.js';
 import { getSpecificity, rankDocuments } from './ranking.js';
-import { foldText, tokenizeText } from './tokenizer.js';
+import { tokenizeText } from './tokenizer.js';
 import {
   addText,
   addTokens,
   createVocabulary,
   removeText,
 } from './vocabulary.js';
-
-// Padded digits give natural order (A2 before A10) without Intl.Collator, which on Android calls Java for each comparison.
-function createSortKey(name) {
-  return foldText(name).replace(/\d+/g, digits => digits.padStart(8, '0'));
-}
 
 function findSortedIndex({ sortedSlots, entriesBySlot }, sortKey) {
   let lowIndex = 0;

@@ -1,4 +1,4 @@
-import deburr from 'lodash/deburr.js';
+import { foldText, NON_ASCII_PATTERN } from '#domain/text';
 import { isStandaloneMeasure, matchAt, readMeasure } from './measures.js';
 
 // Each replacement has the length of its match, so token offsets refer to the original text.
@@ -14,7 +14,6 @@ const SYMBOL_REPLACEMENTS = [
   [/[øØ](?= ?\d)/g, '⌀'],
 ];
 
-const NON_ASCII_PATTERN = /[^ -~]/;
 const RUN_PATTERN =
   /([a-zA-Z]+)(?= |$)|(?:#|(?<![\p{L}\d.])\.)(?=\d)|(?:\d\.\d|[\p{L}\p{M}\p{N}])+|[\u{1f300}-\u{1faff}]/gu;
 // No measure begins like this, which spares trying each number format.
@@ -31,13 +30,6 @@ function normalizeSymbols(text) {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );
-}
-
-export function foldText(text) {
-  const unaccentedText = NON_ASCII_PATTERN.test(text)
-    ? deburr(text.normalize('NFKD'))
-    : text;
-  return unaccentedText.toLowerCase();
 }
 
 function readToken(text, runMatch, followsTimesSign) {
