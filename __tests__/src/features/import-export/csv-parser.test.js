@@ -129,6 +129,7 @@ test('counts blank lines and line breaks in cells in line numbers', () => {
 
 test.each([
   [',12', /no name/],
+  ['# Exported today', /is a comment/],
   ['Total,12', /is a total/],
   ['Bolt,1,000', /more cells than the header/],
   ['"Bolt,1\nWasher,2', /lines 3 to 4 can’t be read/],

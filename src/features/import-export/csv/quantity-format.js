@@ -5,7 +5,7 @@ const QUANTITY_PATTERN =
 const PIECE_UNIT_PATTERN =
   /^(x|×|pcs?|pieces?|ea|each|units?|items?|ct|count|nos?|stk?|stück)\.?$/;
 const MULTIPLIER_PATTERN = /^(k|dozens?|doz|dz|gross|hundred|thousand)\b/;
-const SCIENTIFIC_PATTERN = /^(\d)[.,](\d+)e\+?(\d+)$/;
+const SCIENTIFIC_PATTERN = /^(\d+)[.,]?(\d*)e\+?(\d+)$/;
 const UNIT_PATTERN = /^\(?\p{L}/u;
 
 // By decimal mark: the integer part, with or without groups, and the fraction.
@@ -29,10 +29,12 @@ function isPlainUnit(unit) {
 
 /** Expands "2.50E+02", but not "1.23E+04", whose last digits were rounded away. */
 function expandExponent(text) {
-  return text.replace(SCIENTIFIC_PATTERN, (match, digit, fraction, exponent) =>
-    fraction.length >= exponent
-      ? Number(`${digit}.${fraction}e${exponent}`)
-      : match,
+  return text.replace(
+    SCIENTIFIC_PATTERN,
+    (match, integer, fraction, exponent) =>
+      fraction.length >= exponent
+        ? Number(`${integer}.${fraction}e${exponent}`)
+        : match,
   );
 }
 

@@ -4,6 +4,7 @@ import { hasText, isPlaceholder } from './cell-text.js';
 import { applyTextLimits } from './row-limits.js';
 
 const TOTAL_PATTERN = /^((sub|grand|order)[ -]?)?totals?:?$/i;
+const COMMENT_PATTERN = /^# \D/;
 const MAX_TOTAL_LENGTH = 'grand totals:'.length;
 const OTHER_BARCODE_FIELD = 'Other barcode';
 
@@ -20,13 +21,18 @@ function findStructureError(record, columnCount) {
   return undefined;
 }
 
+/** It runs for every row, so a cheap check precedes each regular expression. */
 function findNameError(name, itemId) {
   if (name === null) {
     return 'This row has no name.';
   }
-  return itemId === null &&
-    name.length <= MAX_TOTAL_LENGTH &&
-    TOTAL_PATTERN.test(name)
+  if (itemId !== null) {
+    return undefined;
+  }
+  if (name[0] === '#' && COMMENT_PATTERN.test(name)) {
+    return 'This row is a comment, not an item.';
+  }
+  return name.length <= MAX_TOTAL_LENGTH && TOTAL_PATTERN.test(name)
     ? 'This row is a total, not an item.'
     : undefined;
 }
