@@ -11,6 +11,8 @@ import { createThemedStyles, SPACING } from './theme.js';
 /** Its value is a node that every screen draws under its header. */
 export const ScreenBannerContext = createContext(null);
 
+export const ScrollPaddingTopContext = createContext(SPACING.lg);
+
 const BottomInsetContext = createContext(0);
 
 export function Screen({
@@ -66,7 +68,7 @@ export function ScrollBody(props) {
 export function useScrollPadding() {
   return {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.lg,
+    paddingTop: use(ScrollPaddingTopContext),
     paddingBottom: SPACING.lg + use(BottomInsetContext),
   };
 }

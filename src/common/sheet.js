@@ -8,6 +8,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { KeyboardSafeView } from './keyboard-safe-view.js';
+import { ScrollPaddingTopContext } from './screen.js';
 import { Scrim } from './scrim.js';
 import { Text } from './text.js';
 import {
@@ -21,6 +22,7 @@ import { useEntryTransition } from './use-entry-transition.js';
 
 const SLIDE_OUT = SlideOutDown.duration(ANIMATION_DURATION_MS);
 const DISMISS_DISTANCE = 80;
+const CONTENT_PADDING_TOP = SPACING.xs;
 
 // Leaves the screen's header visible, and enough of the scrim to press.
 const TOP_MARGIN = SIZES.touchTarget + SPACING.sm;
@@ -82,7 +84,9 @@ export function Sheet({
                 {children}
               </ScrollView>
             ) : (
-              <View style={styles.fullHeight}>{children}</View>
+              <ScrollPaddingTopContext value={CONTENT_PADDING_TOP}>
+                <View style={styles.fullHeight}>{children}</View>
+              </ScrollPaddingTopContext>
             )}
             {footer && (
               <View style={[styles.content, styles.footer]}>{footer}</View>
@@ -177,7 +181,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: CONTENT_PADDING_TOP,
     paddingBottom: SPACING.sm,
   },
   footer: { paddingTop: SPACING.sm },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DrawerLocator } from '../canvas/drawer-locator.js';
 import { IconTile } from '../common/icon-tile.js';
@@ -11,6 +11,21 @@ import { getDrawerTitle } from './drawer-names.js';
 export const UNSORTED_ICON = 'tray-full';
 const LOCATOR_SIZE = 46;
 
+// In a narrower window, a picture would push a trailing stepper to a second line.
+const MIN_FULL_ROW_WINDOW_WIDTH = 360;
+
+function LocationPicture({ drawer }) {
+  return drawer ? (
+    <DrawerLocator
+      layout={drawer.organizer}
+      drawer={drawer}
+      size={LOCATOR_SIZE}
+    />
+  ) : (
+    <IconTile icon={UNSORTED_ICON} size={LOCATOR_SIZE} />
+  );
+}
+
 /** A row that shows `drawer` in its cabinet. A `null` drawer is Unsorted. */
 export function LocationRow({
   drawer,
@@ -18,22 +33,14 @@ export function LocationRow({
   subtitle = drawer?.organizer.name ?? 'Not in a drawer yet',
   ...rowProps
 }) {
+  const { width } = useWindowDimensions();
+  const hasPicture = !rowProps.trailing || width >= MIN_FULL_ROW_WINDOW_WIDTH;
   // The default title of a drawer without a label already holds its address.
   const hasAddressTag = Boolean(drawer && (title || drawer.label));
   return (
     <Row
       {...rowProps}
-      leading={
-        drawer ? (
-          <DrawerLocator
-            layout={drawer.organizer}
-            drawer={drawer}
-            size={LOCATOR_SIZE}
-          />
-        ) : (
-          <IconTile icon={UNSORTED_ICON} size={LOCATOR_SIZE} />
-        )
-      }
+      leading={hasPicture && <LocationPicture drawer={drawer} />}
       title={
         <View style={styles.titleLine}>
           {hasAddressTag && <DrawerAddressTag address={drawer.address} />}

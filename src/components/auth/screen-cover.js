@@ -1,10 +1,17 @@
 import noop from 'lodash/noop.js';
-import { useDeferredValue, useLayoutEffect } from 'react';
+import { createContext, use, useDeferredValue, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { muteNotices } from '../../common/notices.js';
 import { OverlayProvider } from '../../common/overlay-host.js';
 import { ScreenBannerContext } from '../../common/screen.js';
 import { useBackHandler } from '../../common/use-back-handler.js';
+
+const IsCoveredContext = createContext(false);
+
+/** True while any enclosing ScreenCover hides the caller. */
+export function useIsScreenCovered() {
+  return use(IsCoveredContext);
+}
 
 /**
  * Shows `cover` in place of `children` unless it is null. The children stay
@@ -12,6 +19,7 @@ import { useBackHandler } from '../../common/use-back-handler.js';
  */
 export function ScreenCover({ cover, children }) {
   const isCovered = cover !== null;
+  const isParentCovered = useIsScreenCovered();
   return (
     <View style={styles.layer}>
       <View
@@ -25,7 +33,9 @@ export function ScreenCover({ cover, children }) {
           isCovered ? event => event.stopPropagation() : undefined
         }
       >
-        {children}
+        <IsCoveredContext value={isCovered || isParentCovered}>
+          {children}
+        </IsCoveredContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>

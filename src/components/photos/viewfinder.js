@@ -9,6 +9,7 @@ import {
   PermissionState,
 } from '../../common/states.js';
 import { createThemedStyles, SIZES, SPACING } from '../../common/theme.js';
+import { useIsScreenCovered } from '../auth/screen-cover.js';
 import { useCameraPermission } from './use-camera-permission.js';
 
 /** The camera with its torch and its states. `children` are drawn above it. */
@@ -20,6 +21,7 @@ export function Viewfinder({ isActive = true, children, ...cameraProps }) {
     appState.subscribe,
     () => appState.getState() === 'background',
   );
+  const isCovered = useIsScreenCovered();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -49,7 +51,7 @@ export function Viewfinder({ isActive = true, children, ...cameraProps }) {
       <CameraView
         {...cameraProps}
         style={StyleSheet.absoluteFill}
-        isActive={isActive && !isInBackground}
+        isActive={isActive && !isInBackground && !isCovered}
         isTorchOn={isTorchOn}
         onError={() => setHasFailed(true)}
       />

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { Card } from '../../common/card.js';
 import { CardList } from '../../common/list.js';
 import { OptionRow } from '../../common/row.js';
 import { Sheet } from '../../common/sheet.js';
-import { SPACING } from '../../common/theme.js';
 
 // A virtualized list needs a full-height sheet, which puts a short list out of thumb reach.
 const MAX_UNVIRTUALIZED_OPTION_COUNT = 12;
@@ -26,16 +24,10 @@ export function FilterSheet({ title, options, selectedValue, onClose }) {
   return (
     <Sheet title={title} isScrollable={!isVirtualized} onClose={onClose}>
       {isVirtualized ? (
-        <CardList
-          data={options}
-          contentContainerStyle={styles.list}
-          renderRow={renderOption}
-        />
+        <CardList data={options} renderRow={renderOption} />
       ) : (
         <Card>{options.map(renderOption)}</Card>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingTop: SPACING.xs } });

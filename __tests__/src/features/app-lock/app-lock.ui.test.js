@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { showNotice } from '../../../../src/common/notices.js';
 import { clearUserStorage } from '../../../../src/sync/user-storage.js';
+import { pressButtons } from '../../../../test/catalog-screens.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { renderApp } from '../../../../test/render-app.js';
 
@@ -71,6 +72,27 @@ test('hides the app in the app switcher', async () => {
 
   expect(services.privacyScreen.setEnabled).toHaveBeenLastCalledWith(true);
 });
+
+test.each([
+  ['cancelled', 0],
+  ['success', 1],
+])(
+  'after the prompt result "%s", an open scanner reads %i codes',
+  async (promptResult, expectedScanCount) => {
+    const { authenticate, services, user } = await renderAccount({
+      promptResult: 'success',
+    });
+    await pressButtons(user, 'Back', 'Scan');
+    authenticate.mockResolvedValue(promptResult);
+    await resumeApp(services);
+
+    await act(() =>
+      services.simulate.scanCodes([{ value: 'text', symbology: 'qr' }]),
+    );
+
+    expect(services.haptics.trigger).toHaveBeenCalledTimes(expectedScanCount);
+  },
+);
 
 test('unlocks without a network', async () => {
   const { authenticate, services } = await renderAccount({

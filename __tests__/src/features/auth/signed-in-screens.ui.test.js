@@ -1,6 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { saveRoutes } from '../../../../src/navigation/route-persistence.js';
 import { updateItem } from '../../../../src/store/actions/items.js';
 import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
+import { createSession } from '../../../../src/store/session.js';
+import { pressButtons } from '../../../../test/catalog-screens.js';
 import { createInventory } from '../../../../test/factories.js';
 import {
   createFakeAuth,
@@ -8,13 +11,14 @@ import {
   TEST_ACCOUNT,
 } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
-import { renderApp } from '../../../../test/render-app.js';
+import { launchApp, renderApp } from '../../../../test/render-app.js';
 
 const CODE = '123456';
 
 let actions;
 let server;
 let services;
+let unmount;
 let user;
 
 beforeEach(() => {
@@ -38,16 +42,12 @@ function handleAccountsCall(data) {
 }
 
 async function renderRoute(name, options) {
-  ({ server, services, user } = await renderApp({
+  ({ server, services, unmount, user } = await renderApp({
     initialRoute: name && { name },
     inventory: createInventory({ items: [{}, {}] }),
     functions: { accounts: handleAccountsCall },
     ...options,
   }));
-}
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function openAccountRow(title, options) {
@@ -62,7 +62,7 @@ async function enterCode(code) {
 
 async function enterPassword(password = TEST_ACCOUNT.password) {
   await user.paste(await screen.findByLabelText('Password'), password);
-  await pressButton('Continue');
+  await pressButtons(user, 'Continue');
 }
 
 function queueOfflineEdit(session) {
@@ -77,7 +77,7 @@ function findSignInScreen() {
 describe('two-factor setup', () => {
   async function requestCode() {
     await openAccountRow('Two-factor sign-in');
-    await pressButton('Turn on');
+    await pressButtons(user, 'Turn on');
   }
 
   test('accepts a code pasted with spaces', async () => {
@@ -113,7 +113,7 @@ describe('two-factor setup', () => {
     });
     await requestCode();
 
-    await pressButton('Send a new code');
+    await pressButtons(user, 'Send a new code');
 
     await screen.findByText(/send a new code in \d+ s/);
     expect(actions.sendCode.mock.calls).toMatchObject([
@@ -126,7 +126,7 @@ describe('two-factor setup', () => {
     actions.sendCode.mockRejectedValueOnce(createNetworkError());
     await requestCode();
 
-    await pressButton('Try again');
+    await pressButtons(user, 'Try again');
 
     expect(
       await screen.findByText(/^We sent a six-digit code/),
@@ -137,7 +137,7 @@ describe('two-factor setup', () => {
     await openAccountRow('Two-factor sign-in', {
       profile: { twoFactorEnabled: true },
     });
-    await pressButton('Turn off');
+    await pressButtons(user, 'Turn off');
 
     await enterCode(CODE);
 
@@ -196,7 +196,7 @@ test('the verification card closes on return from opening the link', async () =>
     services: { auth },
     prepareSession: session => storeSignedInUser(session.services, account),
   });
-  await pressButton('Send link');
+  await pressButtons(user, 'Send link');
   await screen.findByText(/^Open the link/);
 
   auth.simulate.verifyEmail();
@@ -211,11 +211,24 @@ describe('sign out', () => {
   test('clears the stored data and alerts', async () => {
     await renderRoute('Account');
 
-    await pressButton('Sign out');
+    await pressButtons(user, 'Sign out');
 
     await findSignInScreen();
     expect(services.openStorage('user-user-1').getAllKeys()).toEqual([]);
     expect(services.notifications.cancelAll).toHaveBeenCalled();
+  });
+
+  test('warns about an item draft left by an earlier launch', async () => {
+    await renderRoute('ItemEditor');
+    await user.paste(screen.getByLabelText('Name'), 'Wing nut');
+    await unmount();
+    saveRoutes(createSession({ userId: TEST_ACCOUNT.id, services }), []);
+    ({ user } = await launchApp(services));
+
+    await pressButtons(user, 'Account', 'Sign out');
+
+    expect(screen.getByText('1 unsaved item draft')).toBeOnTheScreen();
+    expect(services.auth.signOut).not.toHaveBeenCalled();
   });
 
   test.each([
@@ -225,10 +238,10 @@ describe('sign out', () => {
     'warns about unsynced edits and follows "%s"',
     async (buttonName, expectedCallCount) => {
       await renderRoute('Account', { prepareSession: queueOfflineEdit });
-      await pressButton('Sign out');
+      await pressButtons(user, 'Sign out');
       expect(screen.getByText('1 change not synced')).toBeOnTheScreen();
 
-      await pressButton(buttonName);
+      await pressButtons(user, buttonName);
 
       expect(services.auth.signOut).toHaveBeenCalledTimes(expectedCallCount);
     },
@@ -250,8 +263,8 @@ describe('account deletion', () => {
   beforeEach(() => openAccountRow('Delete account'));
 
   async function confirmDeletion() {
-    await pressButton('Delete my account');
-    await pressButton('Delete for good');
+    await pressButtons(user, 'Delete my account');
+    await pressButtons(user, 'Delete for good');
   }
 
   test('counts the records, offers Export and warns about billing', () => {

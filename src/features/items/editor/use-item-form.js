@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import cloneDeep from 'lodash/cloneDeep.js';
 import isEqual from 'lodash/isEqual.js';
 import { useSession } from '../../../store/hooks.js';
-import { getLocalValue, setLocalValue } from '../../../store/local-values.js';
+import { getItemDraft, setItemDraft } from '../../../store/item-drafts.js';
 import { discardDraftPhotos } from '../../../store/photos/photo-actions.js';
 import { itemFormSchema } from './item-form-schema.js';
 import { createInitialValues } from './item-form-values.js';
@@ -20,7 +20,7 @@ function getDraftKey({ itemId, sourceItemId, barcode, name }) {
 export function useItemForm(params) {
   const session = useSession();
   const draftKey = getDraftKey(params);
-  const [restoredDraft] = useState(() => getLocalValue(session, draftKey));
+  const [restoredDraft] = useState(() => getItemDraft(session, draftKey));
   const [baseValues] = useState(
     () => restoredDraft?.baseValues ?? createInitialValues(session, params),
   );
@@ -37,7 +37,7 @@ export function useItemForm(params) {
       const draft = isEqual(values, baseValues)
         ? undefined
         : { baseValues, values: cloneDeep(values) };
-      setLocalValue(session, draftKey, draft);
+      setItemDraft(session, draftKey, draft);
       setHasDraft(Boolean(draft));
     }
     unsubscribeRef.current = subscribe({
@@ -51,7 +51,7 @@ export function useItemForm(params) {
     // A form event during the closing transition would store the draft again.
     unsubscribeRef.current();
     discardDraftPhotos(session, form.getValues('photoUrls'));
-    setLocalValue(session, draftKey, undefined);
+    setItemDraft(session, draftKey, undefined);
   }
 
   return {
