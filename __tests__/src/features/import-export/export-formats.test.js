@@ -1,7 +1,13 @@
 import intersection from 'lodash/intersection.js';
 import { parseInventoryJson } from '../../../../src/features/import-export/json/json-parser.js';
-import { deleteOrganizer } from '../../../../src/store/actions/organizers.js';
-import { selectDrawerByQrCode } from '../../../../src/store/selectors.js';
+import {
+  deleteOrganizer,
+  saveLayout,
+} from '../../../../src/store/actions/organizers.js';
+import {
+  selectDrawerByQrCode,
+  selectOrganizer,
+} from '../../../../src/store/selectors.js';
 import {
   createInventory,
   getQrCode,
@@ -101,6 +107,21 @@ describe('JSON', () => {
       selectDrawerByQrCode(session.inventory, getQrCode('B3')),
     ).toMatchObject({ address: 'B3' });
     expect(listStock(session)).toEqual(['M3 nut: A1 1']);
+  });
+
+  test('restores a label that was printed before its drawer was merged', async () => {
+    const session = await createExportSession();
+    const organizer = selectOrganizer(session.inventory, ORGANIZER_ID);
+    const drawers = [{ id: 'merged', row: 0, col: 0, rowSpan: 2, colSpan: 3 }];
+    saveLayout(session, ORGANIZER_ID, { ...organizer, drawers }, organizer);
+    const { session: emptySession } = await createTestSession();
+
+    importText(emptySession, exportText(session, 'json'));
+    await emptySession.sync.requestSync();
+
+    expect(
+      selectDrawerByQrCode(emptySession.inventory, getQrCode('B3')),
+    ).toMatchObject({ address: 'A1', colSpan: 3 });
   });
 
   test('skips a damaged item and keeps the others', async () => {

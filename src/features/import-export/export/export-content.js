@@ -1,4 +1,5 @@
 import uniqBy from 'lodash/uniqBy.js';
+import { isActive } from '#domain/records';
 import { compareNaturally } from '#domain/text';
 import {
   selectCategories,
@@ -33,6 +34,13 @@ function readOrganizerContent({ inventory }, organizerId) {
   };
 }
 
+function addReplacedDrawers(inventory, organizer) {
+  const replacedDrawers = findReplica(inventory, 'organizers', organizer.id)
+    .listRecords('drawers', 'organizerId', organizer.id)
+    .filter(drawer => !isActive(drawer));
+  return { ...organizer, replacedDrawers };
+}
+
 /**
  * Returns `{ organizers, categories, items }` of one organizer or, without
  * `organizerId`, of everything that the user owns.
@@ -42,7 +50,12 @@ export function readExportContent(session, organizerId) {
     ? readOrganizerContent(session, organizerId)
     : readAccountContent(session);
   content.items.sort((left, right) => compareNaturally(left.name, right.name));
-  return content;
+  return {
+    ...content,
+    organizers: content.organizers.map(organizer =>
+      addReplacedDrawers(session.inventory, organizer),
+    ),
+  };
 }
 
 /** The counts of what `readExportContent` returns, cheap enough for a hook. */

@@ -6,6 +6,7 @@ import {
   backupItemSchema,
   backupOrganizerSchema,
   backupPlacementSchema,
+  backupReplacedDrawerSchema,
 } from '../json/backup-schema.js';
 
 function pickSchemaFields(schema, records) {
@@ -25,6 +26,10 @@ export function formatInventoryJson({ organizers, categories, items }) {
       organizer => ({
         ...organizer,
         drawers: pickSchemaFields(backupDrawerSchema, organizer.drawers),
+        replacedDrawers: pickSchemaFields(
+          backupReplacedDrawerSchema,
+          organizer.replacedDrawers,
+        ),
       }),
     ),
     items: pickSchemaFields(backupItemSchema, items).map(item => ({

@@ -1,6 +1,7 @@
 import pick from 'lodash/pick.js';
 import { v4 as createUuid } from 'uuid';
 import {
+  createDelete,
   createQuantityAdjustment,
   createQuantityCount,
   createUpsert,
@@ -21,6 +22,17 @@ function createOrganizerChanges(organizer) {
       }),
     ),
   ];
+}
+
+/** Recreates the tombstones that resolve labels printed before a merge or split. */
+function createTombstoneChanges({ organizerId, drawers }, job) {
+  return drawers.flatMap(drawer => {
+    const id = deriveRecordId(job.ownerId, `${organizerId}/${drawer.qrCode}`);
+    return [
+      createUpsert('drawers', id, { ...drawer, organizerId }),
+      createDelete('drawers', id),
+    ];
+  });
 }
 
 function createCategoryChanges({ id, ...fields }) {
@@ -52,6 +64,7 @@ function createItemChanges(item, job) {
 
 const CHANGE_BUILDERS = {
   organizers: createOrganizerChanges,
+  drawers: createTombstoneChanges,
   categories: createCategoryChanges,
   items: createItemChanges,
 };

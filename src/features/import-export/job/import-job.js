@@ -1,6 +1,8 @@
 // A confirmed import is stored as a job and queued slice by slice. The job and
 // its checkpoint outlive the process, so an interrupted import can be finished.
 
+import chunk from 'lodash/chunk.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { v4 as createUuid } from 'uuid';
 import { getRefusalMessage } from '#domain/refusals';
 import { submitChangeGroups } from '../../../store/actions/submit.js';
@@ -14,11 +16,19 @@ const CHECKPOINT_KEY = 'importCheckpoint';
 // About one frame of work, so touches are handled between slices.
 const SLICE_CHANGE_COUNT = 100;
 
+/** An organizer can have more tombstones than fit one change group. */
+function listTombstoneEntries({ id, name, replacedDrawers = [] }) {
+  return chunk(uniqBy(replacedDrawers, 'qrCode'), SLICE_CHANGE_COUNT / 2).map(
+    drawers => ({ organizerId: id, name, drawers }),
+  );
+}
+
 function listSteps({ newOrganizers, categoryWrites, items }) {
   const createSteps = (table, entries) =>
     entries.map(entry => ({ table, entry }));
   return [
     ...createSteps('organizers', newOrganizers),
+    ...createSteps('drawers', newOrganizers.flatMap(listTombstoneEntries)),
     ...createSteps('categories', categoryWrites),
     ...createSteps('items', items.new.concat(items.updated)),
   ];

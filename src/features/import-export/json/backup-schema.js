@@ -23,9 +23,17 @@ export const backupDrawerSchema = createRecordSchema(
   drawerFieldsSchema.omit({ organizerId: true, photoUrl: true }),
 );
 
+/** A drawer that was merged or split. Its printed label opens the one at its cell. */
+export const backupReplacedDrawerSchema = z.object(
+  drawerFieldsSchema.pick({ row: true, col: true, qrCode: true }).shape,
+);
+
 export const backupOrganizerSchema = createRecordSchema(
   organizerFieldsSchema.omit({ photoUrl: true }),
-  { drawers: z.array(backupDrawerSchema) },
+  {
+    drawers: z.array(backupDrawerSchema),
+    replacedDrawers: z.array(backupReplacedDrawerSchema).default([]),
+  },
 );
 
 export const backupPlacementSchema = z.object({
