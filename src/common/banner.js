@@ -37,6 +37,12 @@ export function Banner({
   );
 }
 
+export function ErrorBanner(props) {
+  return (
+    <Banner isInset tone="danger" icon="alert-circle-outline" {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
   inset: { borderRadius: RADIUS.control, paddingVertical: SPACING.xs },
   content: {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { canEditInventory } from '#domain/access';
-import { Banner } from '../../common/banner.js';
+import { Banner, ErrorBanner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { Card } from '../../common/card.js';
 import { IconTile } from '../../common/icon-tile.js';
@@ -19,7 +19,7 @@ import { selectOrganizer } from '../../store/selectors.js';
 import { selectExportSummary } from './export/export-content.js';
 import { createExportFile } from './export/export-file.js';
 import { ScopeRow } from './export/scope-row.js';
-import { MAX_FILE_BYTE_COUNT, MAX_FILE_SIZE_MB } from './import-file.js';
+import { exceedsSizeLimit, MAX_ROW_COUNT } from './import-file.js';
 
 const FORMAT_OPTIONS = [
   {
@@ -51,22 +51,15 @@ function ExportStatus({ isEmpty, mutation }) {
     );
   }
   if (mutation.isError) {
-    return (
-      <Banner
-        isInset
-        tone="danger"
-        icon="alert-circle-outline"
-        message="The file couldn’t be shared. Try again."
-      />
-    );
+    return <ErrorBanner message="The file couldn’t be shared. Try again." />;
   }
   return (
-    mutation.data?.byteCount > MAX_FILE_BYTE_COUNT && (
+    mutation.data?.exceedsImportLimit && (
       <Banner
         isInset
         tone="warning"
         icon="alert-outline"
-        message={`That file is too large to import again (over ${MAX_FILE_SIZE_MB} MB). For a backup, export each organizer too.`}
+        message="That file is too large to import again. For a backup, export each organizer as JSON too."
       />
     )
   );
@@ -84,7 +77,11 @@ function ExportForm({ organizer, onScopeChange }) {
   async function shareExport() {
     const file = createExportFile(session, { format, organizerId });
     await session.services.share.shareFile(file);
-    return { byteCount: file.bytes.length };
+    return {
+      exceedsImportLimit:
+        exceedsSizeLimit(file.bytes.length, format) ||
+        summary.itemCount > MAX_ROW_COUNT,
+    };
   }
 
   const mutation = useMutation({ mutationFn: shareExport });

@@ -10,8 +10,8 @@ export function createDrawerFinder(drawers) {
   const drawersByLabelKey = new Map();
 
   function addLabelKey(labelKey, drawer) {
-    const namesakes = drawersByLabelKey.get(labelKey) ?? [];
-    drawersByLabelKey.set(labelKey, [...namesakes, drawer]);
+    const sameLabelDrawers = drawersByLabelKey.get(labelKey) ?? [];
+    drawersByLabelKey.set(labelKey, [...sameLabelDrawers, drawer]);
   }
 
   for (const drawer of drawers) {

@@ -77,23 +77,23 @@ export function matchOrganizers(references, destination) {
   const newOrganizers = [];
 
   function findByName(reference) {
-    const namesakes = [...destination.organizers, ...newOrganizers].filter(
+    const nameMatches = [...destination.organizers, ...newOrganizers].filter(
       organizer => hasSameName(organizer, reference),
     );
     return reference.sourceId
-      ? namesakes.filter(other => !claimedOrganizers.has(other)).slice(0, 1)
-      : namesakes;
+      ? nameMatches.filter(other => !claimedOrganizers.has(other)).slice(0, 1)
+      : nameMatches;
   }
 
   function findOrCreate(reference) {
-    const namesakes = findByName(reference);
-    // A namesake has other QR codes, so a backup gets its own organizer if it can.
-    const shouldCreate = namesakes.length === 0 || reference.layout;
+    const nameMatches = findByName(reference);
+    // A match by name has other QR codes, so a backup gets its own organizer if it can.
+    const shouldCreate = nameMatches.length === 0 || reference.layout;
     if (
       !shouldCreate ||
       newOrganizers.length >= destination.organizerCapacity
     ) {
-      return namesakes;
+      return nameMatches;
     }
     const drawerReferences = listDrawerReferences(reference, references);
     newOrganizers.push(planOrganizer(reference, drawerReferences, destination));

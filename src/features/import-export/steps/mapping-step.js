@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import uniq from 'lodash/uniq.js';
 import { formatCount } from '#domain/text';
 import { Badge } from '../../../common/badge.js';
-import { Banner } from '../../../common/banner.js';
+import { Banner, ErrorBanner } from '../../../common/banner.js';
 import { Button } from '../../../common/button.js';
 import { Card } from '../../../common/card.js';
 import { CardList } from '../../../common/list.js';
@@ -122,12 +122,7 @@ function MappingHeader({ table, mapping, onChange }) {
 function MappingHint({ mapping }) {
   if (!hasField(mapping, 'name')) {
     return (
-      <Banner
-        isInset
-        tone="danger"
-        icon="alert-circle-outline"
-        message="Tap the column that holds the item names and choose Name."
-      />
+      <ErrorBanner message="Tap the column that holds the item names and choose Name." />
     );
   }
   return (
@@ -144,6 +139,7 @@ function MappingHint({ mapping }) {
 export function MappingStep({
   table,
   mapping,
+  isPreparing,
   onChange,
   onContinue,
   ...screenProps
@@ -158,6 +154,7 @@ export function MappingStep({
           <Button
             label="Continue"
             isDisabled={!hasField(mapping, 'name')}
+            isLoading={isPreparing}
             onPress={onContinue}
           />
         </>

@@ -22,9 +22,9 @@ export function suggestOrganizerName(fileName) {
 /** With organizers to choose from, a wrong default would store the stock twice. */
 function getSelectedKey({ organizers, organizerCapacity }, choices) {
   const nameKey = getLocationKey(choices.newOrganizerName);
-  const namesake = organizers.find(organizer => organizer.nameKey === nameKey);
-  if (namesake && [null, NEW_ORGANIZER].includes(choices.organizerKey)) {
-    return namesake.id;
+  const nameMatch = organizers.find(organizer => organizer.nameKey === nameKey);
+  if (nameMatch && [null, NEW_ORGANIZER].includes(choices.organizerKey)) {
+    return nameMatch.id;
   }
   const isFirstOrganizer = organizers.length === 0 && organizerCapacity > 0;
   return choices.organizerKey ?? (isFirstOrganizer ? NEW_ORGANIZER : null);

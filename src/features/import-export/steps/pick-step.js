@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '#domain/text';
-import { Banner } from '../../../common/banner.js';
+import { ErrorBanner } from '../../../common/banner.js';
 import { Button } from '../../../common/button.js';
 import { Card } from '../../../common/card.js';
 import { IconTile } from '../../../common/icon-tile.js';
@@ -10,7 +10,7 @@ import { useServices } from '../../../common/services-context.js';
 import { Text } from '../../../common/text.js';
 import { StepIntro } from '../../../components/auth/step-intro.js';
 import { getErrorMessage } from '../../../store/error-messages.js';
-import { MAX_FILE_SIZE_MB, MAX_ROW_COUNT } from '../import-file.js';
+import { MAX_SIZE_MB_BY_FORMAT, MAX_ROW_COUNT } from '../import-file.js';
 import { readImportFile } from '../read-import-file.js';
 
 const FILE_KINDS = [
@@ -51,14 +51,7 @@ export function PickStep({ onFileRead }) {
       title="Import"
       footer={
         <>
-          {error && (
-            <Banner
-              isInset
-              tone="danger"
-              icon="alert-circle-outline"
-              message={getErrorMessage(error)}
-            />
-          )}
+          {error && <ErrorBanner message={getErrorMessage(error)} />}
           <Button
             label="Choose a file"
             icon="folder-open-outline"
@@ -83,7 +76,7 @@ export function PickStep({ onFileRead }) {
         ))}
       </Card>
       <Text variant="detail" color="textMuted">
-        {`Up to ${MAX_FILE_SIZE_MB} MB and ${formatCount(MAX_ROW_COUNT, 'row')} per file.`}
+        {`Up to ${formatCount(MAX_ROW_COUNT, 'row')} and ${MAX_SIZE_MB_BY_FORMAT.csv} MB per file, or ${MAX_SIZE_MB_BY_FORMAT.json} MB for a backup.`}
       </Text>
     </ScrollScreen>
   );

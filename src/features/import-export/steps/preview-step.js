@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { formatCount } from '#domain/text';
-import { Banner } from '../../../common/banner.js';
+import { Banner, ErrorBanner } from '../../../common/banner.js';
 import { Button } from '../../../common/button.js';
 import { Screen } from '../../../common/screen.js';
 import { useSession } from '../../../store/hooks.js';
@@ -56,12 +56,7 @@ function PreviewFooter({ plan, onConfirm, onCancel }) {
           message="Nothing to change. These items are already up to date."
         />
       ) : (
-        <Banner
-          isInset
-          tone="danger"
-          icon="alert-circle-outline"
-          message="This file can’t be imported: it has no usable rows."
-        />
+        <ErrorBanner message="This file can’t be imported: it has no usable rows." />
       )}
       <Button label="Choose another file" onPress={onCancel} />
     </>
