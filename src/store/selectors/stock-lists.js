@@ -1,3 +1,4 @@
+import { compareNaturally } from '#domain/text';
 import { createListSelector } from '../selector-cache.js';
 import { selectFlaggedItems } from './flagged-items.js';
 import { compareByName } from './ordering.js';
@@ -18,7 +19,8 @@ const selectItemsByFlag = createListSelector(inventory => {
 
 function compareByExpiry(left, right) {
   return (
-    left.expiresOn.localeCompare(right.expiresOn) || compareByName(left, right)
+    compareNaturally(left.expiresOn, right.expiresOn) ||
+    compareByName(left, right)
   );
 }
 
