@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge } from '../../common/badge.js';
-import { Card } from '../../common/card.js';
 import { formatNumber } from '../../common/formatting.js';
 import { Text } from '../../common/text.js';
 import { ItemRow } from '../../components/item-row.js';
 import { LocationRow } from '../../components/location-row.js';
+import { PlacementsCard } from '../../components/placements-card.js';
 import { useInventory } from '../../store/hooks.js';
 import { selectItem } from '../../store/selectors.js';
 
@@ -27,26 +27,28 @@ export function MatchCard({ itemId, score }) {
     }
   }
 
+  const openItem = () => navigation.push('ItemDetail', { itemId });
+
   return (
-    <Card>
-      <ItemRow
-        item={item}
-        onPress={() => navigation.push('ItemDetail', { itemId })}
-      >
-        <Badge
-          label={`${Math.round(score * 100)}% match`}
-          tone={score >= STRONG_MATCH_SCORE ? 'success' : 'neutral'}
-        />
-      </ItemRow>
-      {item.placements.map(({ id, drawer, quantity }) => (
+    <PlacementsCard
+      header={
+        <ItemRow item={item} onPress={openItem}>
+          <Badge
+            label={`${Math.round(score * 100)}% match`}
+            tone={score >= STRONG_MATCH_SCORE ? 'success' : 'neutral'}
+          />
+        </ItemRow>
+      }
+      placements={item.placements}
+      renderRow={({ drawer, quantity }) => (
         <LocationRow
-          key={id}
           hasChevron
           drawer={drawer}
           value={<Text variant="number">{formatNumber(quantity)}</Text>}
           onPress={() => openLocation(drawer)}
         />
-      ))}
-    </Card>
+      )}
+      onShowAll={openItem}
+    />
   );
 }

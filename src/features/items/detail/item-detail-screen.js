@@ -1,19 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../../common/card.js';
 import { ScrollScreen } from '../../../common/screen.js';
-import { SectionCaption } from '../../../common/section-caption.js';
 import { UnavailableScreen } from '../../../common/unavailable-screen.js';
-import { getDrawerName } from '../../../components/drawer-names.js';
 import { useItemMenu } from '../../../components/item-actions/use-item-menu.js';
-import { useMoveItems } from '../../../components/item-actions/use-move-items.js';
-import { LocationRow } from '../../../components/location-row.js';
 import { ItemPhotoCarousel } from '../../../components/photos/item-photo-carousel.js';
-import { PlacementStepper } from '../../../components/placement-stepper.js';
 import { FindReplacementButton } from '../../../components/retailers/find-replacement-button.js';
 import { useInventory } from '../../../store/hooks.js';
 import { selectItem } from '../../../store/selectors.js';
 import { ItemDetails } from './item-details.js';
 import { ItemHistory } from './item-history.js';
+import { ItemPlacements } from './item-placements.js';
 import { ItemHeading, ItemTotal } from './item-summary.js';
 
 export function ItemDetailScreen({ navigation, route }) {
@@ -55,41 +49,5 @@ export function ItemDetailScreen({ navigation, route }) {
       <ItemDetails item={item} />
       {!isReadOnly && <ItemHistory key={itemId} item={item} />}
     </ScrollScreen>
-  );
-}
-
-function ItemPlacements({ item }) {
-  const navigation = useNavigation();
-  const moveItems = useMoveItems();
-
-  function handlePress(drawerId) {
-    if (drawerId) {
-      navigation.push('Drawer', { drawerId });
-    } else {
-      moveItems([item.id], null);
-    }
-  }
-
-  return (
-    <>
-      <SectionCaption title="Where it is" />
-      <Card>
-        {item.placements.map(({ id, drawerId, drawer }) => (
-          <LocationRow
-            key={id}
-            drawer={drawer}
-            subtitle={drawer?.organizer.name ?? 'Tap to choose a drawer'}
-            onPress={() => handlePress(drawerId)}
-            trailing={
-              <PlacementStepper
-                itemId={item.id}
-                drawerId={drawerId}
-                label={`Quantity in ${getDrawerName(drawer)}`}
-              />
-            }
-          />
-        ))}
-      </Card>
-    </>
   );
 }

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
 import { MAX_QUANTITY } from '#domain/schemas';
-import { Card } from '../../../common/card.js';
 import { formatNumber } from '../../../common/formatting.js';
 import { Row } from '../../../common/row.js';
 import { SectionCaption } from '../../../common/section-caption.js';
@@ -8,11 +7,16 @@ import { Stepper } from '../../../common/stepper.js';
 import { useOverlays } from '../../../common/use-overlays.js';
 import { getDrawerName } from '../../../components/drawer-names.js';
 import { LocationRow } from '../../../components/location-row.js';
+import {
+  PlacementsCard,
+  PlacementsSheet,
+} from '../../../components/placements-card.js';
 import { useInventory } from '../../../store/hooks.js';
 import { selectDrawer } from '../../../store/selectors.js';
 import { usePlacementsField } from './use-placements-field.js';
 
 export function PlacementsSection({ form, isNewItem }) {
+  const { showOverlay } = useOverlays();
   const field = usePlacementsField(form, isNewItem);
   const { placements } = field;
   const hasDrawer = placements.some(({ drawerId }) => drawerId !== null);
@@ -22,22 +26,35 @@ export function PlacementsSection({ form, isNewItem }) {
         title="Drawers"
         trailing={`Total ${formatNumber(sumBy(placements, 'quantity'))}`}
       />
-      <Card>
-        {placements.map(placement => (
-          <PlacementEditor
-            key={placement.drawerId ?? 'unsorted'}
-            placement={placement}
-            field={field}
-          />
-        ))}
+      <PlacementsCard
+        placements={placements}
+        renderRow={placement => (
+          <PlacementEditor placement={placement} field={field} />
+        )}
+        onShowAll={() => showOverlay(PlacementEditorSheet, { form, isNewItem })}
+      >
         <Row
           title={hasDrawer ? 'Add another drawer' : 'Choose a drawer'}
           icon={hasDrawer ? 'plus' : 'view-grid-outline'}
           tone="primary"
           onPress={() => field.chooseDrawer(hasDrawer ? null : placements[0])}
         />
-      </Card>
+      </PlacementsCard>
     </>
+  );
+}
+
+function PlacementEditorSheet({ form, isNewItem, onClose }) {
+  const field = usePlacementsField(form, isNewItem);
+  return (
+    <PlacementsSheet
+      title="Drawers"
+      placements={field.placements}
+      renderRow={placement => (
+        <PlacementEditor placement={placement} field={field} />
+      )}
+      onClose={onClose}
+    />
   );
 }
 
