@@ -53,6 +53,9 @@ test.each([
   ['text formulas', 'name,qty\n="Nut",="4"\nBolt,1'],
   ['Markdown fences', '```csv\nname,qty\nNut,4\nBolt,1\n```'],
   ['no header', 'Nut,4\nBolt,1'],
+  ['no header and the quantity first', '4,Nut\n1,Bolt'],
+  ['no header and numeric ids', '1001,Nut,4\n1007,Bolt,1'],
+  ['no header and prefixed ids', 'P001,Nut,4\nP002,Bolt,1'],
   ['a header in an unknown language', 'Tuote,Määrä\nNut,4\nBolt,1'],
 ])('reads a file with %s like a clean one', (description, text) => {
   const result = parseCsv(text);
@@ -68,6 +71,9 @@ test.each([
   ['Order Qty.', '7', { quantity: 7 }],
   ['quantityOnHand', '7', { quantity: 7 }],
   ['Stück (pcs)', '7', { quantity: 7 }],
+  ['Available Stock', '7', { quantity: 7 }],
+  ['Skeins', '7', { quantity: 7 }],
+  ['Stock location', '7', { quantity: 1, drawerLabel: '7' }],
   ['Min. Stock Level', '7', { quantity: 1, minQuantity: 7 }],
   ['reorder_point', '7', { quantity: 1, minQuantity: 7 }],
   ['Min Order Qty', '7', { quantity: 1, minQuantity: null }],
@@ -94,14 +100,31 @@ test.each([
   ['Supplier Name,Internal Part Name,Qty\nAcme,Wire,4', 'Wire'],
   ['Part Number,Qty\nNE555P,4', 'NE555P'],
   ['MPN,Description,Qty\nNE555P,,4\nLM358,Op amp,2', 'NE555P'],
+  ['Description,Material,Qty\nM3 nut,Steel,4', 'M3 nut'],
+  ['Comment,Designator,Footprint,Qty\n100nF,"C1,C2",0402,2', '100nF'],
+  ['Qty,Value,Parts\n2,100nF,"C1, C2"', '100nF'],
+  ['Value,Package,Qty\n220,0805,4', '220'],
+  ['Component,Value,Qty\nResistor,10k,4\nResistor,1k,2', 'Resistor 10k'],
+  ['Item,Size,Qty\nHex nut,M3,4\nHex nut,M4,2', 'Hex nut M3'],
+  ['Item,Value,Qty\nLamp,$20,4\nLamp,$20,2', 'Lamp'],
+  ['Name,Size,Qty\nHex nut,M3,4\nHex nut,M3,2', 'Hex nut'],
 ])('finds the name in %j', (text, expectedName) => {
   expect(parseCsv(text).rows[0].name).toBe(expectedName);
 });
 
-test('takes a location as the organizer when a bin is the drawer', () => {
-  expect(parseCsv('Item,Location,Bin\nNut,Garage,12').rows).toMatchObject([
-    { organizerName: 'Garage', drawerLabel: '12' },
-  ]);
+test.each(['Bin', 'Shelf', 'Position'])(
+  'takes a location as the organizer when "%s" is the drawer',
+  header => {
+    expect(
+      parseCsv(`Item,Location,${header}\nNut,Garage,12`).rows,
+    ).toMatchObject([{ organizerName: 'Garage', drawerLabel: '12' }]);
+  },
+);
+
+test('does not take the line numbers under "Position" as drawers', () => {
+  const { rows } = parseCsv('Position,Item\n1,Nut\n2,Bolt\n3,Washer');
+
+  expect(rows.map(row => row.drawerLabel)).toEqual([null, null, null]);
 });
 
 test.each([
@@ -131,6 +154,7 @@ test.each([
   [',12', /no name/],
   ['# Exported today', /is a comment/],
   ['Total,12', /is a total/],
+  ['Total cost (USD),', /is a total/],
   ['Bolt,1,000', /more cells than the header/],
   ['"Bolt,1\nWasher,2', /lines 3 to 4 can’t be read/],
 ])('skips and reports the row %j', (line, expectedMessage) => {

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { parseDrawerAddress } from '../plan/location-keys.js';
 import { parseBarcode } from './barcode-value.js';
 import { isNumeric } from './cell-text.js';
@@ -8,6 +9,10 @@ import { QUANTITY_FORMAT } from './quantity-format.js';
 
 const BASIC_FIELD_NAMES = Object.keys(NATIVE_HEADERS).slice(0, 8);
 
+// The reference designators of a bill of materials, such as "C1, C2".
+const DESIGNATOR_LIST_PATTERN =
+  /^(([CDFJLQRUXY]|IC|JP|LED|SW)\d{1,3}([, ]+|$))+$/;
+
 function isQuantity(text) {
   return listReadings(QUANTITY_FORMAT, text).some(reading => !reading.error);
 }
@@ -16,15 +21,19 @@ function isDate(text) {
   return listReadings(DATE_FORMAT, text).length > 0;
 }
 
-function isWording(text) {
+function isFreeText(text) {
   return !isNumeric(text) && !/^(https?:|true$|false$)/i.test(text);
 }
 
+function isItemName(text) {
+  return isFreeText(text) && !DESIGNATOR_LIST_PATTERN.test(text);
+}
+
 const VALUE_PREDICATES = {
-  name: isWording,
-  brand: isWording,
-  categoryName: isWording,
-  organizerName: isWording,
+  name: isItemName,
+  brand: isFreeText,
+  categoryName: isFreeText,
+  organizerName: isFreeText,
   quantity: isQuantity,
   minQuantity: isQuantity,
   expiresOn: isDate,
@@ -36,7 +45,7 @@ const INFERENCE_PREDICATES = {
   quantity: text => /^\W?[\d.,]+\W?( ?pcs)?$/i.test(text) && isQuantity(text),
   expiresOn: text => /\d{4}/.test(text) && !isQuantity(text) && isDate(text),
   drawerLabel: parseDrawerAddress,
-  name: isWording,
+  name: isItemName,
 };
 
 function hasMostly({ samples }, predicate) {
@@ -66,6 +75,20 @@ function hasNativeOrder(columns) {
   );
 }
 
+/** True for "P001, P002" or a repeated "x": single words that differ only in digits. */
+function isCodeSeries({ samples }) {
+  const prefixes = new Set(samples.map(text => text.replace(/\d+$/, '')));
+  return samples.length > 1 && prefixes.size === 1 && !samples[0].includes(' ');
+}
+
+/** Such a column is probably an id, so it gets `fieldName` only if no other fits. */
+function isWeakCandidate(column, fieldName) {
+  return (
+    (fieldName === 'quantity' && column.index === 0) ||
+    (fieldName === 'name' && isCodeSeries(column))
+  );
+}
+
 /** Returns a Map from column to field name, judging by the values alone. */
 export function inferFieldsFromValues(columns) {
   if (columns.length === 1 || hasNativeOrder(columns)) {
@@ -75,11 +98,14 @@ export function inferFieldsFromValues(columns) {
   }
   const fieldNames = new Map();
   for (const [fieldName, predicate] of Object.entries(INFERENCE_PREDICATES)) {
-    const match = columns.find(
+    const candidates = columns.filter(
       column =>
         !fieldNames.has(column) &&
         !isRowCounter(column) &&
         hasMostly(column, predicate),
+    );
+    const [match] = sortBy(candidates, column =>
+      isWeakCandidate(column, fieldName),
     );
     if (match) {
       fieldNames.set(match, fieldName);

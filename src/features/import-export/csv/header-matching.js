@@ -1,7 +1,8 @@
 import findKey from 'lodash/findKey.js';
-import { fitsField } from './column-content.js';
+import { fitsField, isRowCounter } from './column-content.js';
 import { findCustomPrefix } from './header-names.js';
 import { HEADER_RULES } from './header-rules.js';
+import { listNameColumns } from './name-columns.js';
 import { NATIVE_HEADERS } from './native-format.js';
 
 function hasNativeHeader({ headerKey }, header) {
@@ -43,20 +44,16 @@ function listFieldColumns(fieldName, columns) {
   return match ? [match] : [];
 }
 
-/** Many parts lists name their items by part number alone. */
-function findNameSubstitute(columns, fieldNames) {
-  const findColumn = fieldName =>
-    columns.find(
-      column =>
-        fieldNames.get(column) === fieldName &&
-        fitsField(column, fieldName ?? 'name'),
-    );
-  return ['partNumber', undefined, 'notes'].map(findColumn).find(Boolean);
+/** On an order or a parts list, "Position" is the line number and not a drawer. */
+function isLinePosition(column) {
+  return column.headerKey === 'position' && isRowCounter(column);
 }
 
 /** Returns a Map from column to field name, for the headers that a rule matches. */
 export function matchHeaders(allColumns) {
-  const columns = allColumns.filter(({ header }) => !findCustomPrefix(header));
+  const columns = allColumns.filter(
+    column => !findCustomPrefix(column.header) && !isLinePosition(column),
+  );
   const fieldNames = matchLayoutHeaders(columns);
   for (const fieldName of Object.keys(HEADER_RULES)) {
     const freeColumns = columns.filter(column => !fieldNames.has(column));
@@ -64,10 +61,12 @@ export function matchHeaders(allColumns) {
       fieldNames.set(column, fieldName);
     }
   }
-  const needsName =
-    fieldNames.size > 0 && ![...fieldNames.values()].includes('name');
-  const substitute = needsName && findNameSubstitute(columns, fieldNames);
-  return substitute ? fieldNames.set(substitute, 'name') : fieldNames;
+  if (fieldNames.size > 0) {
+    for (const column of listNameColumns(columns, fieldNames)) {
+      fieldNames.set(column, 'name');
+    }
+  }
+  return fieldNames;
 }
 
 export function isDescriptionColumn({ headerKey }) {

@@ -11,9 +11,9 @@ const MAX_HEADER_LENGTH = 80;
 const HOMEBOX_PREFIX_PATTERN = /^\s*HB\./i;
 const CUSTOM_PREFIXES = [...Object.values(CUSTOM_HEADER_PREFIXES), 'hb.field.'];
 
-const EXACT_RULES = Object.values(HEADER_RULES)
+const HEADER_ROW_RULES = Object.values(HEADER_RULES)
   .flat()
-  .filter(rule => rule.isExact);
+  .filter(rule => rule.identifiesHeaderRow);
 
 /** Turns " Order Qty. (pcs)" into "order qty" and "partNo" into "part no". */
 export function normalizeHeader(header) {
@@ -31,7 +31,7 @@ export function normalizeHeader(header) {
 export function countKnownHeaders(cells) {
   return cells
     .map(normalizeHeader)
-    .filter(key => key && EXACT_RULES.some(rule => rule.pattern.test(key)))
+    .filter(key => key && HEADER_ROW_RULES.some(rule => rule.pattern.test(key)))
     .length;
 }
 

@@ -2,7 +2,7 @@
 // separated by one space. A space in a rule is optional, so "itemname" matches too.
 
 const SUBJECT =
-  '(item|part|product|component|article|material|tool|asset|supply|ingredient|food|medicine|medication|drug|equipment|object|thing)';
+  '(item|part|product|component|article|tool|asset|supply|ingredient|food|medicine|medication|drug|equipment|object|thing)';
 const PREFIX = `(${SUBJECT} )?`;
 const NUMBER = '(number|num|no|nr)';
 const QUANTITY = '(quantity|quantities|qty|qnty|quant|qte)';
@@ -13,13 +13,14 @@ const DESCRIPTION =
 const CONTAINER =
   '(box|container|tote|tub|case|bag|kiste|boite|caja)( name| label| id| number| no)?|subfolder( level 1)?';
 const LOCATION =
-  '(storage |stock |store |item |part )?(location|loc|place|position)s?|storage|(primary )?folder|where|stored (in|at)|lagerort|lagerplatz|standort|ort|emplacement|ubicacion|locatie|posizione|localizacao';
-const AREA = '(shelf|room|area|zone|regal|raum)( name| number| no)?';
+  '(storage |stock |store |item |part )?(location|loc|place)s?|storage|(primary )?folder|where|stored (in|at)|lagerort|lagerplatz|standort|ort|emplacement|ubicacion|locatie|posizione|localizacao';
+const SHELF = '(shelf|regal)( name| number| no)?';
+const AREA = '(room|area|zone|raum)( name| number| no)?';
 
-/** Matches a header that is exactly `source`. Only these identify a header row. */
+/** Matches a header that is exactly `source`. */
 function matchWhole(source, options) {
   const pattern = new RegExp(`^(${source.replaceAll(' ', ' ?')})$`);
-  return { pattern, isExact: true, ...options };
+  return { pattern, identifiesHeaderRow: true, ...options };
 }
 
 /** Matches a header that contains the words of `source` and none of `exclusions`. */
@@ -27,7 +28,7 @@ function matchWords(source, exclusions, options) {
   const pattern = new RegExp(
     `^(?!.*\\b(${exclusions})\\b).*\\b(${source.replaceAll(' ', ' ?')})\\b`,
   );
-  return { pattern, isExact: false, ...options };
+  return { pattern, identifiesHeaderRow: false, ...options };
 }
 
 /** The rules of each field, best first. Fields claim their columns in this order. */
@@ -66,6 +67,14 @@ export const HEADER_RULES = {
       `${PREFIX}(count|amount|amt)|pcs|pieces|units|available|how many|${NUMBER} of \\w+|stuck|stk`,
     ),
     matchWhole('ordered|shipped|received|have'),
+    matchWords(
+      'stock|on hand',
+      `min|minimum|max|maximum|low|safety|target|value|price|location|position|code|id|${NUMBER}`,
+    ),
+    // These also occur in cells, as units and totals.
+    matchWhole('skeins|balls|spools|rolls|cans|jars|bottles|packs|total', {
+      identifiesHeaderRow: false,
+    }),
   ],
   expiresOn: [
     matchWhole(
@@ -76,11 +85,11 @@ export const HEADER_RULES = {
   brand: [
     matchWhole(`${PREFIX}brand( name)?s?|marke|marque|marca|merk`),
     matchWhole(
-      `${PREFIX}(${MANUFACTURER}|make|maker|made by)( name)?|hersteller|fabricante?|fabrikant`,
+      `${PREFIX}(${MANUFACTURER}|make|maker|made by|producer)( name)?|hersteller|fabricante?|fabrikant`,
     ),
   ],
   categoryName: [
-    matchWhole(`${PREFIX}[ck]ategor(y|ies|ie|ia|i)( name)?`),
+    matchWhole(`${PREFIX}[ck]at[ae]gor(y|ies|ie|ia|i)( name)?`),
     matchWhole(`${PREFIX}(type|group|kind|class|family)( name)?`),
     matchWords('category', 'id'),
   ],
@@ -91,7 +100,9 @@ export const HEADER_RULES = {
     matchWhole(
       `(storage )?(bin|slot|compartment|tray|cubby)( name| label| id| code| location| ${NUMBER})?`,
     ),
+    matchWhole('(storage |stock |item |part )?positions?'),
     matchWhole(CONTAINER),
+    matchWhole(SHELF),
     matchWhole(`(${LOCATION}) name`),
     matchWhole(LOCATION),
     matchWords('drawer|bin|location', 'id|size|type|count|span'),
@@ -102,7 +113,7 @@ export const HEADER_RULES = {
     matchWhole(
       `(organi[sz]er|cabinet|storage unit|chest|tool box|rack)( name| ${NUMBER})?|schrank|armoire|armario`,
     ),
-    matchWhole(`(${LOCATION})( name)?|${CONTAINER}|${AREA}`),
+    matchWhole(`(${LOCATION})( name)?|${CONTAINER}|${SHELF}|${AREA}`),
   ],
   name: [
     matchWhole(
@@ -111,14 +122,14 @@ export const HEADER_RULES = {
     matchWhole(
       `${SUBJECT}s?|what|artikel|bauteil|produkt|produit|producto|articulo|prodotto|produto`,
     ),
-    matchWords(`${SUBJECT} (name|title)`, 'parent'),
+    matchWords(`(${SUBJECT}|material) (name|title)`, 'parent'),
     matchWhole(`${PREFIX}${DESCRIPTION}`, { isDescription: true }),
     matchWords(DESCRIPTION, 'category|location', { isDescription: true }),
     matchWords(
       'name|title|nom|nombre|nome',
       'supplier|vendor|seller|store|shop|customer|user|owner|file|project|category|location',
     ),
-    matchWhole('value|designation|label'),
+    matchWhole('value|designation|label|materials?'),
   ],
   partNumber: [
     matchWhole(

@@ -3,9 +3,9 @@ import { isRoundedBarcode, parseBarcode } from './barcode-value.js';
 import { hasText, isPlaceholder } from './cell-text.js';
 import { applyTextLimits } from './row-limits.js';
 
-const TOTAL_PATTERN = /^((sub|grand|order)[ -]?)?totals?:?$/i;
+const TOTAL_PATTERN =
+  /^((sub|grand|order)[ -]?)?totals?( (cost|price|value|amount|items|parts|qty|quantity))?( \(\S{1,3}\))?:?$/i;
 const COMMENT_PATTERN = /^# \D/;
-const MAX_TOTAL_LENGTH = 'grand totals:'.length;
 const OTHER_BARCODE_FIELD = 'Other barcode';
 
 function findStructureError(record, columnCount) {
@@ -21,7 +21,6 @@ function findStructureError(record, columnCount) {
   return undefined;
 }
 
-/** It runs for every row, so a cheap check precedes each regular expression. */
 function findNameError(name, itemId) {
   if (name === null) {
     return 'This row has no name.';
@@ -32,7 +31,7 @@ function findNameError(name, itemId) {
   if (name[0] === '#' && COMMENT_PATTERN.test(name)) {
     return 'This row is a comment, not an item.';
   }
-  return name.length <= MAX_TOTAL_LENGTH && TOTAL_PATTERN.test(name)
+  return TOTAL_PATTERN.test(name)
     ? 'This row is a total, not an item.'
     : undefined;
 }
