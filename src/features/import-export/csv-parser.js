@@ -2,7 +2,7 @@ import { suggestMapping } from './csv/column-mapping.js';
 import { listDataRecords, readCsvTable } from './csv/csv-table.js';
 import { createFieldReaders } from './csv/field-readers.js';
 import { parseRow } from './csv/row-parser.js';
-import { decodeFile, ImportFileError } from './import-file.js';
+import { checkFileSize, decodeFile, ImportFileError } from './import-file.js';
 import { createMessageList } from './message-list.js';
 
 function createFileFailure(message) {
@@ -50,6 +50,7 @@ export function parseCsvTable(table, mapping, answers = {}) {
  */
 export function parseInventoryCsv(bytes, { hasHeader, answers } = {}) {
   try {
+    checkFileSize(bytes.byteLength, 'csv');
     const table = readCsvTable(decodeFile(bytes));
     return parseCsvTable(table, suggestMapping(table, hasHeader), answers);
   } catch (error) {

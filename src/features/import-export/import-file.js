@@ -1,7 +1,7 @@
 import { formatCount } from '#domain/text';
 
-export const MAX_FILE_SIZE_MB = 10;
-export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
+// A backup cannot be split, so its limit allows 1 kB for each of MAX_ROW_COUNT items.
+export const MAX_SIZE_MB_BY_FORMAT = { csv: 10, json: 50 };
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 1000;
 
@@ -13,11 +13,16 @@ export class ImportFileError extends Error {
   }
 }
 
-export function checkFileSize(byteCount) {
-  if (byteCount > MAX_FILE_BYTE_COUNT) {
+export function exceedsSizeLimit(byteCount, format) {
+  return byteCount > MAX_SIZE_MB_BY_FORMAT[format] * 1024 * 1024;
+}
+
+export function checkFileSize(byteCount, format) {
+  if (exceedsSizeLimit(byteCount, format)) {
+    const maxSizeMb = MAX_SIZE_MB_BY_FORMAT[format];
     throw new ImportFileError(
-      `byteCount must be at most ${MAX_FILE_BYTE_COUNT}, received ${byteCount}`,
-      `This file is larger than ${MAX_FILE_SIZE_MB} MB. Split it into smaller files and import them one by one.`,
+      `byteCount must be at most ${maxSizeMb} MB, received ${byteCount}`,
+      `This file is larger than ${maxSizeMb} MB. Split it into smaller files and import them one by one.`,
     );
   }
 }
@@ -41,7 +46,6 @@ export function checkColumnCount(columnCount) {
 }
 
 export function decodeFile(bytes) {
-  checkFileSize(bytes.byteLength);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {

@@ -7,9 +7,13 @@ const JSON_START_PATTERN = /^\s*(\[\s*)?\{\s*["}]/;
 
 /** Returns `{ name, format }` with the `source` of a backup or the `table` of a CSV file. */
 export async function readImportFile(files, { name, size, uri }) {
-  checkFileSize(size);
-  const text = decodeFile(await files.readBytes(uri));
-  return JSON_START_PATTERN.test(text)
-    ? { name, format: 'json', source: parseInventoryJson(text) }
-    : { name, format: 'csv', table: readCsvTable(text) };
+  // Until the file is read, anything but a .csv file gets the higher limit.
+  checkFileSize(size, /\.csv$/i.test(name) ? 'csv' : 'json');
+  const bytes = await files.readBytes(uri);
+  const text = decodeFile(bytes);
+  const format = JSON_START_PATTERN.test(text) ? 'json' : 'csv';
+  checkFileSize(bytes.byteLength, format);
+  return format === 'json'
+    ? { name, format, source: parseInventoryJson(text) }
+    : { name, format, table: readCsvTable(text) };
 }
