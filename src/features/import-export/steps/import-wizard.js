@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useTransition } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useBackHandler } from '../../../common/use-back-handler.js';
 import { suggestMapping } from '../csv/column-mapping.js';
@@ -32,6 +32,8 @@ export function ImportWizard({ file, onCancel }) {
     isCsv ? suggestMapping(file.table) : null,
   );
   const [isMapping, setIsMapping] = useState(isCsv);
+  // In a transition, React yields between parsing the rows and planning the import.
+  const [isPreparing, startTransition] = useTransition();
   useBackHandler(useIsFocused() && isMapping, onCancel);
 
   if (isMapping) {
@@ -40,9 +42,10 @@ export function ImportWizard({ file, onCancel }) {
         subtitle={file.name}
         table={file.table}
         mapping={mapping}
+        isPreparing={isPreparing}
         onChange={setMapping}
         onBack={onCancel}
-        onContinue={() => setIsMapping(false)}
+        onContinue={() => startTransition(() => setIsMapping(false))}
       />
     );
   }
