@@ -111,7 +111,12 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['dev/preview/**', 'dev/stand-ins/**', 'e2e/**'],
+      files: [
+        'bench/screens/**',
+        'dev/preview/**',
+        'dev/stand-ins/**',
+        'e2e/**',
+      ],
       env: { browser: true },
       globals: { previewDevice: 'readonly' },
     },
