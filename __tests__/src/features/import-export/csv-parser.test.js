@@ -55,6 +55,7 @@ test.each([
   ['no header', 'Nut,4\nBolt,1'],
   ['no header and the quantity first', '4,Nut\n1,Bolt'],
   ['no header and numeric ids', '1001,Nut,4\n1007,Bolt,1'],
+  ['no header and whole prices', 'Nut,2.00,4\nBolt,3.00,1'],
   ['no header and prefixed ids', 'P001,Nut,4\nP002,Bolt,1'],
   ['a header in an unknown language', 'Tuote,Määrä\nNut,4\nBolt,1'],
 ])('reads a file with %s like a clean one', (description, text) => {

@@ -11,7 +11,7 @@ const BASIC_FIELD_NAMES = Object.keys(NATIVE_HEADERS).slice(0, 8);
 
 // The reference designators of a bill of materials, such as "C1, C2".
 const DESIGNATOR_LIST_PATTERN =
-  /^(([CDFJLQRUXY]|IC|JP|LED|SW)\d{1,3}([, ]+|$))+$/;
+  /^([CDFJLQRUXY]|IC|JP|LED|SW)\d{1,3}(,?$|[, ]+\1\d)/;
 
 function isQuantity(text) {
   return listReadings(QUANTITY_FORMAT, text).some(reading => !reading.error);
@@ -81,12 +81,14 @@ function isCodeSeries({ samples }) {
   return samples.length > 1 && prefixes.size === 1 && !samples[0].includes(' ');
 }
 
-/** Such a column is probably an id, so it gets `fieldName` only if no other fits. */
+/** Such a column is probably an id or a price, and gets `fieldName` only if no other fits. */
 function isWeakCandidate(column, fieldName) {
-  return (
-    (fieldName === 'quantity' && column.index === 0) ||
-    (fieldName === 'name' && isCodeSeries(column))
-  );
+  if (fieldName === 'quantity') {
+    return (
+      column.index === 0 || hasMostly(column, text => /[.,]\d\d?$/.test(text))
+    );
+  }
+  return fieldName === 'name' && isCodeSeries(column);
 }
 
 /** Returns a Map from column to field name, judging by the values alone. */
