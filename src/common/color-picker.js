@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import uniq from 'lodash/uniq.js';
-import { ColorSwatch, SWATCH_SIZE } from './color-swatch.js';
+import { ColorSwatch, SWATCH_PADDING, SWATCH_SIZE } from './color-swatch.js';
 import { ColorWheelSheet } from './color-wheel-sheet.js';
-import { SECTION_COLORS } from './theme.js';
+import { SECTION_COLORS, SPACING } from './theme.js';
 import { useOverlays } from './use-overlays.js';
 
 const MAX_RECENT_COLOR_COUNT = 6;
@@ -43,6 +43,14 @@ export function ColorPicker({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.swatches}
       >
+        <ColorSwatch
+          color={wheelColor}
+          label="Custom color"
+          isSelected={isCustomColor}
+          onPress={pickCustomColor}
+        >
+          {!isCustomColor && <ColorWheelIcon />}
+        </ColorSwatch>
         {SECTION_COLORS.map(({ name, hex }) => (
           <ColorSwatch
             key={hex}
@@ -55,14 +63,6 @@ export function ColorPicker({
           />
         ))}
       </ScrollView>
-      <ColorSwatch
-        color={wheelColor}
-        label="Custom color"
-        isSelected={isCustomColor}
-        onPress={pickCustomColor}
-      >
-        {!isCustomColor && <ColorWheelIcon />}
-      </ColorSwatch>
     </View>
   );
 }
@@ -84,6 +84,11 @@ function ColorWheelIcon() {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', gap: 6 },
-  swatches: { flexGrow: 1, justifyContent: 'space-between', gap: 4 },
+  // The row extends through the padding of its parent and scrolls at the screen's edges.
+  picker: { marginHorizontal: -SPACING.lg },
+  swatches: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg - SWATCH_PADDING,
+  },
 });

@@ -5,6 +5,7 @@ import { SIZES, THEMES } from './theme.js';
 import { Touchable } from './touchable.js';
 
 export const SWATCH_SIZE = 34;
+export const SWATCH_PADDING = (SIZES.touchTarget - SWATCH_SIZE) / 2;
 
 /** `children` are drawn inside the circle, under the check mark. */
 export function ColorSwatch({ color, label, isSelected, children, ...props }) {
@@ -14,7 +15,6 @@ export function ColorSwatch({ color, label, isSelected, children, ...props }) {
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      hitSlop={(SIZES.touchTarget - SWATCH_SIZE) / 2}
       style={styles.target}
       {...props}
     >
@@ -29,7 +29,12 @@ export function ColorSwatch({ color, label, isSelected, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', height: SIZES.touchTarget },
+  target: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

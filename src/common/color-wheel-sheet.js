@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   wheel: { height: 280, paddingHorizontal: SPACING.lg },
-  recentColors: { flexDirection: 'row', gap: SPACING.md },
+  recentColors: { flexDirection: 'row' },
 });
