@@ -1,7 +1,12 @@
 import { createDelete } from '#domain/changes';
 import { commitChangeGroups } from '../../dev/seed/seed-account.js';
 import { createInventory, ORGANIZER_ID } from '../../test/factories.js';
-import { getButton, openApp, setOffline } from '../support/app.js';
+import {
+  getButton,
+  getTextField,
+  openApp,
+  setOffline,
+} from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
 import {
@@ -54,6 +59,17 @@ test('unsynced and refused changes', async ({ page }) => {
   await setOffline(page, false);
   await pressButtons(page, /^Changes not saved/);
   await captureVariants(page, 'refused-changes', 'Clear this list');
+});
+
+test('account deletion', async ({ page }) => {
+  const user = await createUser({
+    inventory: createInventory({ items: [{}] }),
+  });
+  await openApp(page, user);
+  await pressButtons(page, 'Account', 'Delete account');
+  await getTextField(page, 'Password').fill(user.password);
+  await pressButtons(page, 'Continue', 'Delete my account');
+  await captureVariants(page, 'delete-account-confirm', 'Delete for good');
 });
 
 test('plans', async ({ page }) => {

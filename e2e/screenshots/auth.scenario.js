@@ -64,6 +64,10 @@ test('two-factor setup', async ({ page }) => {
   );
   await pressButtons(page, 'Two-factor sign-in On');
   await captureVariants(page, 'two-factor-on', 'Two-factor is on');
+
+  await pressButtons(page, 'Back', 'Sign out');
+  await submitSignIn(page, user);
+  await captureVariants(page, 'sign-in-code', 'We sent a six-digit code');
 });
 
 test('the lock screen', async ({ page }) => {

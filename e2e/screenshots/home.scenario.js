@@ -1,11 +1,11 @@
 import range from 'lodash/range.js';
 import { getOrganizerLimit } from '#domain/plans';
-import { HOST, PORTS } from '../../dev/config.js';
 import { createInventory } from '../../test/factories.js';
 import { openApp, setOffline } from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
 import {
+  FIRESTORE_URL_PATTERN,
   openWorkshop,
   pressButtons,
   pressSystemBack,
@@ -34,14 +34,13 @@ test('Home with organizers', async ({ page }) => {
 });
 
 test('Home before the first sync', async ({ page }) => {
-  const abortRequests = await stallRequests(
-    page,
-    `http://${HOST}:${PORTS.firestore}/**`,
-  );
-  await openApp(page, await createUser());
+  const abortRequests = await stallRequests(page, FIRESTORE_URL_PATTERN);
+  await openApp(page, await createUser({ plan: 'pro' }));
   await captureState(page, 'home-loading', 'Loading your organizers');
   abortRequests();
   await captureState(page, 'home-error', 'Couldn’t load your organizers');
+  await setOffline(page, true);
+  await captureState(page, 'home-offline-first-sync', 'to download your');
 });
 
 test('Home on the Free plan', async ({ page }) => {

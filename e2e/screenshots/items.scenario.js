@@ -2,7 +2,12 @@ import { createInventory } from '../../test/factories.js';
 import { getTextField, openApp, setOffline } from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
-import { openWorkshop, pressButtons } from './scenario-setup.js';
+import {
+  failRequests,
+  FIRESTORE_URL_PATTERN,
+  openWorkshop,
+  pressButtons,
+} from './scenario-setup.js';
 
 async function openItem(page) {
   await openWorkshop(page);
@@ -38,6 +43,15 @@ test('a long history', async ({ page }) => {
   await captureVariants(page, 'item-history-all', 'You added 100');
 });
 
+test('a history that does not load', async ({ page }) => {
+  const inventory = createInventory({ items: [{ stock: { A1: 40 } }] });
+  await openApp(page, await createUser({ inventory }));
+  await pressButtons(page, /^Bench cabinet,/, /^A1,/);
+  await failRequests(page, FIRESTORE_URL_PATTERN);
+  await pressButtons(page, 'M3 nut');
+  await captureState(page, 'item-history-error', 'could not be loaded');
+});
+
 test('a deleted item', async ({ page }) => {
   await openItem(page);
   await pressButtons(page, 'Item menu');
@@ -56,6 +70,9 @@ test('a new item', async ({ page }) => {
   await getTextField(page, 'Minimum').fill('a few');
   await pressButtons(page, 'Save');
   await captureState(page, 'item-editor-error', 'Enter a name');
+  await pressButtons(page, 'Expires: Never');
+  await page.getByLabel('Date picker').scrollIntoViewIfNeeded();
+  await captureState(page, 'item-editor-date', 'Expires');
   await pressButtons(page, /^Category:/);
   await captureVariants(page, 'category-picker', 'New category');
 });

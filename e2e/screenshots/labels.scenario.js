@@ -5,6 +5,7 @@ import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
 import {
   denyPermission,
+  FIRESTORE_URL_PATTERN,
   openWorkshop,
   pressButtons,
   pressSystemBack,
@@ -12,6 +13,10 @@ import {
 } from './scenario-setup.js';
 
 const UNKNOWN_DRAWER_URL = createDrawerUrl('drawerdex.test', 'unknown');
+
+function openUnknownDrawerLink(page) {
+  return page.evaluate(url => previewDevice.openLink(url), UNKNOWN_DRAWER_URL);
+}
 
 test('label printing', async ({ page }) => {
   await openWorkshop(page);
@@ -47,8 +52,18 @@ test('the label scanner', async ({ page }) => {
   await denyPermission(page, 'camera');
   await pressButtons(page, 'Back', 'Scan');
   await captureState(page, 'scanner-denied', 'Camera access is off');
-  await page.evaluate(url => previewDevice.openLink(url), UNKNOWN_DRAWER_URL);
+  await openUnknownDrawerLink(page);
   await captureState(page, 'drawer-link-not-found', 'Drawer not found');
   await setOffline(page, true);
   await captureState(page, 'drawer-link-offline', 'Connection needed');
+});
+
+test('a drawer link that does not load', async ({ page }) => {
+  await openApp(page, await createUser());
+  await getButton(page, 'Create organizer').waitFor();
+  const abortRequests = await stallRequests(page, FIRESTORE_URL_PATTERN);
+  await openUnknownDrawerLink(page);
+  await captureState(page, 'drawer-link-loading', 'Looking for the drawer');
+  abortRequests();
+  await captureState(page, 'drawer-link-error', 'Couldn’t look for the drawer');
 });

@@ -72,6 +72,14 @@ test('a photo search that cannot start', async ({ page }) => {
   await captureState(page, 'photo-search-limit', 'No photo searches left');
 });
 
+test('removing an organizer photo', async ({ page }) => {
+  await openApp(page, await createUser({ inventory }));
+  await pressButtons(page, /^Bench cabinet,/, 'Photo');
+  await chooseFile(page, /library/i, await createPartImage('rod'));
+  await pressButtons(page, 'Open photo', 'Remove photo');
+  await captureState(page, 'organizer-photo-remove', 'Remove this photo?');
+});
+
 test('barcode entry', async ({ page }) => {
   await openApp(page, await createUser({ inventory }));
   await pressButtons(page, 'Add item', 'Barcode');

@@ -1,16 +1,15 @@
+import { HOST, PORTS } from '../../dev/config.js';
 import { seedInventory } from '../../dev/seed/seed-account.js';
 import { WORKSHOP_INVENTORY } from '../../dev/seed/test-logins.js';
 import { openApp, pressButton } from '../support/app.js';
 import { createUser } from '../support/fixtures.js';
 
-export async function createWorkshopUser() {
-  const user = await createUser({ plan: 'pro', displayName: 'Priya Raman' });
-  await seedInventory(user, WORKSHOP_INVENTORY);
-  return user;
-}
+export const FIRESTORE_URL_PATTERN = `http://${HOST}:${PORTS.firestore}/**`;
 
 export async function openWorkshop(page) {
-  await openApp(page, await createWorkshopUser());
+  const user = await createUser({ plan: 'pro', displayName: 'Priya Raman' });
+  await seedInventory(user, WORKSHOP_INVENTORY);
+  await openApp(page, user);
 }
 
 export async function pressButtons(page, ...names) {
@@ -40,6 +39,10 @@ export async function stallRequests(page, urlPattern) {
     await route.abort();
   });
   return abortRequests;
+}
+
+export function failRequests(page, urlPattern) {
+  return page.route(urlPattern, route => route.abort());
 }
 
 export function denyPermission(page, permissionName) {

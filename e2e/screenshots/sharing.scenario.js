@@ -4,6 +4,7 @@ import { getTextField, openApp, setOffline } from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
 import { captureState, captureVariants } from './capture.js';
 import {
+  failRequests,
   openWorkshop,
   pressButtons,
   pressSheetButton,
@@ -54,6 +55,8 @@ test('joining a household', async ({ page }) => {
   await captureState(page, 'home-household', 'Bench cabinet');
   await pressButtons(page, 'Account', 'Household');
   await captureState(page, 'household-member', 'Leave household');
+  await pressButtons(page, 'Leave household');
+  await captureState(page, 'household-leave', 'Leave this household?');
 });
 
 test('sharing an organizer', async ({ page }) => {
@@ -65,6 +68,15 @@ test('sharing an organizer', async ({ page }) => {
   await getTextField(page, 'Email').fill(guest.email);
   await pressSheetButton(page, 'Share');
   await captureVariants(page, 'shares', 'Guests · 1');
+  await pressButtons(page, /^Stop sharing with/);
+  await captureState(page, 'shares-stop', 'Stop sharing?');
+});
+
+test('shares that do not load', async ({ page }) => {
+  await openApp(page, await createOwner());
+  await failRequests(page, '**/sharing');
+  await pressButtons(page, 'More for Bench cabinet', 'Share by email');
+  await captureState(page, 'shares-error', 'Try again');
 });
 
 test('the read-only screens of a guest', async ({ page }) => {
@@ -80,6 +92,8 @@ test('the read-only screens of a guest', async ({ page }) => {
   await captureVariants(page, 'organizer-read-only', 'View only');
   await pressButtons(page, 'More');
   await captureState(page, 'organizer-menu-read-only', 'Leave organizer');
+  await pressButtons(page, 'Leave organizer');
+  await captureState(page, 'organizer-leave', 'You’ll no longer see it');
   await pressSystemBack(page);
   await pressButtons(page, /^A1,/);
   await captureState(page, 'drawer-read-only', 'In this drawer');
