@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { getDrawerAddress } from '#domain/layout';
 import { isActive } from '#domain/records';
 import { TEST_ACCOUNT } from './fake-auth.js';
@@ -8,17 +8,6 @@ import { renderApp } from './render-app.js';
 import { seedAccount } from './server-accounts.js';
 
 const INVENTORY_PATH = `inventories/${TEST_ACCOUNT.id}`;
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-/** Presses the buttons named `names`, in order. */
-export async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
-}
 
 export function listServerRecords(server, table) {
   return server.listDocuments(`${INVENTORY_PATH}/${table}`).filter(isActive);

@@ -1,3 +1,5 @@
+import { createUpsert } from '#domain/changes';
+import { editItem } from '../src/store/actions/items.js';
 import { saveLayout } from '../src/store/actions/organizers.js';
 import { adjustQuantity, setQuantity } from '../src/store/actions/stock.js';
 import { selectOrganizer } from '../src/store/selectors.js';
@@ -27,4 +29,8 @@ export function mergeDrawers({ session }, leftAddress, rightAddress) {
     .filter(drawer => drawer !== left && drawer !== right)
     .concat({ ...left, id: 'merged', colSpan: left.colSpan + right.colSpan });
   return saveLayout(session, ORGANIZER_ID, { drawers }, organizer);
+}
+
+export function updateItem(session, itemId, fields) {
+  return editItem(session, itemId, [createUpsert('items', itemId, fields)]);
 }

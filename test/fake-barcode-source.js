@@ -8,7 +8,7 @@ const BOTTLE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="
   <rect x="130" y="200" width="140" height="100" fill="#24507d"/>
 </svg>`;
 
-export const FAKE_BARCODES = {
+const FAKE_BARCODES = {
   glue: '0050000463916',
   batteries: '0049000006346',
   sourceFailure: '4006381333931',

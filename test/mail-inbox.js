@@ -4,7 +4,7 @@ import { waitUntil } from '../dev/wait-until.js';
 const MAIL_TIMEOUT_MS = 30_000;
 
 /** Lists the messages that the local SMTP server received for `to`, oldest first. */
-export async function listMails(to) {
+async function listMails(to) {
   const query = new URLSearchParams({ 'to.address': to });
   const response = await fetch(`${INBOX_URL}/api/email?${query}`);
   return response.json();

@@ -37,11 +37,11 @@ export async function createSimulatedDevice({ server, userId, getDeviceTime }) {
       await device.syncOnce();
       callFunction.mockImplementation(sendRequest);
     },
-    /** Like `syncOnce`, but `runMeanwhile` completes before the response arrives. */
-    async syncWithDelayedResponse(runMeanwhile) {
+    /** Like `syncOnce`, but `runBeforeResponse` completes before the response arrives. */
+    async syncWithDelayedResponse(runBeforeResponse) {
       callFunction.mockImplementationOnce(async (...args) => {
         const response = await sendRequest(...args);
-        await runMeanwhile();
+        await runBeforeResponse();
         return response;
       });
       await device.syncOnce();

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createInventory } from '../../test/factories.js';
 import { TEST_ACCOUNT } from '../../test/fake-auth.js';
 import { launchApp, renderApp } from '../../test/render-app.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const inventory = createInventory({ items: [{ name: 'Rivet' }] });
 
 jest.useFakeTimers();
@@ -13,7 +13,7 @@ test('shows a paid user’s data after 90 days on a network that never answers',
   const entitlement = {
     plan: 'standard',
     source: 'purchase',
-    expiresAt: Date.now() + DAY_MS,
+    expiresAt: Date.now() + millisecondsInDay,
   };
   await act(() =>
     server.setDocument(`entitlements/${TEST_ACCOUNT.id}`, entitlement),
@@ -21,7 +21,7 @@ test('shows a paid user’s data after 90 days on a network that never answers',
   await unmount();
   const sendUnansweredRequest = () => new Promise(jest.fn());
   const subscribeWithoutEvents = () => jest.fn();
-  jest.setSystemTime(Date.now() + 90 * DAY_MS);
+  jest.setSystemTime(Date.now() + 90 * millisecondsInDay);
 
   await launchApp({
     ...services,

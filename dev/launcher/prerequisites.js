@@ -10,13 +10,13 @@ const CHROMIUM_COMMANDS = [
 export const JAVA = {
   name: 'Java',
   commands: ['java'],
-  remedy: 'Install JDK 21, which the Firestore emulator runs on.',
+  installInstruction: 'Install JDK 21, which the Firestore emulator runs on.',
 };
 
 export const FIREBASE_CLI = {
   name: 'The Firebase CLI',
   commands: ['firebase'],
-  remedy: 'Install it with `npm install --global firebase-tools`.',
+  installInstruction: 'Install it with `npm install --global firebase-tools`.',
 };
 
 export const CHROMIUM = {
@@ -24,7 +24,7 @@ export const CHROMIUM = {
   commands: process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : CHROMIUM_COMMANDS,
-  remedy: 'Install it, or set CHROMIUM_PATH to its executable.',
+  installInstruction: 'Install it, or set CHROMIUM_PATH to its executable.',
 };
 
 export function findExecutable({ commands }) {
@@ -37,7 +37,10 @@ export function findExecutable({ commands }) {
 export function checkPrerequisites(prerequisites) {
   const messages = prerequisites
     .filter(prerequisite => !findExecutable(prerequisite))
-    .map(({ name, remedy }) => `${name} was not found. ${remedy}`);
+    .map(
+      ({ name, installInstruction }) =>
+        `${name} was not found. ${installInstruction}`,
+    );
   if (messages.length > 0) {
     throw new Error(messages.join('\n'));
   }

@@ -13,7 +13,7 @@ export function createNotifications() {
   const presses = createEmitter();
   const scheduledById = new Map();
 
-  async function show({ title, body, data = {} }) {
+  async function showBanner({ title, body, data = {} }) {
     const banner = createDomElement('button', { style: BANNER_STYLE }, [
       `${title}\n${body}`,
     ]);
@@ -28,7 +28,7 @@ export function createNotifications() {
   return {
     getPermission: async () => getPermission('notifications'),
     requestPermission: () => requestPermission('notifications'),
-    show,
+    show: showBanner,
     async schedule(notification) {
       scheduledById.set(notification.id, notification);
     },

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { applyCustomFieldPatch } from './custom-fields.js';
 
 /** The tables that every device stores a copy of. */
@@ -12,7 +13,7 @@ export const REPLICATED_TABLES = [
 
 /** How long a deleted record keeps its content and can be restored. */
 export const RETENTION_DAY_COUNT = 30;
-export const RETENTION_PERIOD_MS = RETENTION_DAY_COUNT * 24 * 60 * 60 * 1000;
+export const RETENTION_PERIOD_MS = RETENTION_DAY_COUNT * millisecondsInDay;
 
 /** True when `record` exists and is not a tombstone. */
 export function isActive(record) {

@@ -13,7 +13,7 @@ import { CabinetCanvas } from './cabinet-canvas.js';
 import { getDrawerRect, scaleGeometry } from './cabinet-geometry.js';
 import {
   getDetailLevel,
-  hasRoomForLabel,
+  canFitLabel,
   MAX_DRAWER_FONT_SCALE,
 } from './drawer-detail.js';
 import { DrawerLayer } from './drawer-layer.js';
@@ -71,8 +71,7 @@ function ZoomableCabinet({
 
   // Waiting for a second tap delays the first, so only dense grids have double tap.
   const isDense = drawers.some(
-    drawer =>
-      !hasRoomForLabel(getDrawerRect(limits.content, drawer), fontScale),
+    drawer => !canFitLabel(getDrawerRect(limits.content, drawer), fontScale),
   );
   const toggleZoom = drawer =>
     zoom.toggleZoom(getDrawerRect(limits.content, drawer));

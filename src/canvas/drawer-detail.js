@@ -28,7 +28,7 @@ export function getDetailLevel({ width, height }, fontScale) {
   ).name;
 }
 
-export function hasRoomForLabel(size, fontScale) {
+export function canFitLabel(size, fontScale) {
   return ['full', 'label', 'inline'].includes(getDetailLevel(size, fontScale));
 }
 

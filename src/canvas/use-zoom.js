@@ -12,7 +12,7 @@ import {
 } from './zoom-transform.js';
 
 /**
- * `transform` follows the fingers on the UI thread. `layoutScale` catches up when
+ * `transform` follows the fingers on the UI thread. `layoutScale` is updated when
  * a gesture ends, and the caller can then lay its content out again with more detail.
  */
 export function useZoom(limits, panPointerCount) {

@@ -18,7 +18,7 @@ export function Card({ isPadded = false, style, children, ...props }) {
 }
 
 /** One row of a card whose rows are the cells of a virtualized list. */
-export function CardCell({ isFirst, isLast, style, children }) {
+export function CardCell({ isFirst, isLast, children }) {
   const styles = useStyles();
   return (
     <View
@@ -26,7 +26,6 @@ export function CardCell({ isFirst, isLast, style, children }) {
         styles.cell,
         isFirst && styles.firstCell,
         isLast && styles.lastCell,
-        style,
       ]}
     >
       {children}

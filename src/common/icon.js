@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { useTheme } from './theme.js';
 
 /** A decorative icon. `color` is a color role of the theme or a hex color. */
-export function Icon({ name, size = 24, color = 'primary', style }) {
+export function Icon({ name, size = 24, color = 'primary' }) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -10,7 +10,6 @@ export function Icon({ name, size = 24, color = 'primary', style }) {
       name={name}
       size={size}
       color={colors[color] ?? color}
-      style={style}
     />
   );
 }

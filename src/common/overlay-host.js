@@ -48,14 +48,14 @@ function createOverlayController() {
     hideNotice();
     return new Promise(resolve => {
       const id = uniqueId();
-      function close(result) {
+      function closeOverlay(result) {
         store.setState(({ overlays }) => ({
           overlays: overlays.filter(overlay => overlay.id !== id),
         }));
         resolve(result);
       }
       store.setState(({ overlays }) => ({
-        overlays: [...overlays, { id, Component, props, close }],
+        overlays: [...overlays, { id, Component, props, close: closeOverlay }],
       }));
     });
   }

@@ -64,7 +64,7 @@ export function Row({
   );
 }
 
-export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }) {
+export function SwitchRow({ value, onValueChange, ...rowProps }) {
   const { colors } = useTheme();
   return (
     <Row
@@ -74,7 +74,6 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }) {
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={isDisabled}
           hitSlop={SPACING.md}
           thumbColor={colors.headerText}
           trackColor={{ false: colors.textMuted, true: colors.accent }}

@@ -60,7 +60,7 @@ export function ErrorState({
       icon="alert-circle-outline"
       iconColor={colors.danger}
       title={title}
-      action={createRetryAction(onRetry)}
+      action={onRetry && { label: 'Try again', onPress: () => onRetry() }}
       {...props}
     />
   );
@@ -68,7 +68,6 @@ export function ErrorState({
 
 export function OfflineState({
   message = 'Connect to the internet to continue.',
-  onRetry,
   ...props
 }) {
   return (
@@ -76,7 +75,6 @@ export function OfflineState({
       icon="cloud-off-outline"
       title="Connection needed"
       message={message}
-      action={createRetryAction(onRetry)}
       {...props}
     />
   );
@@ -90,10 +88,6 @@ export function PermissionState(props) {
       {...props}
     />
   );
-}
-
-function createRetryAction(onRetry) {
-  return onRetry && { label: 'Try again', onPress: () => onRetry() };
 }
 
 const styles = StyleSheet.create({

@@ -3,10 +3,10 @@ import { Text } from './text.js';
 import { createThemedStyles, RADIUS, SPACING } from './theme.js';
 import { Touchable } from './touchable.js';
 
-export function TileButton({ icon, label, style, ...props }) {
+export function TileButton({ icon, label, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={[styles.tile, style]} {...props}>
+    <Touchable aria-label={label} style={styles.tile} {...props}>
       <Icon name={icon} size={28} />
       <Text variant="detailStrong" color="primary" style={styles.label}>
         {label}

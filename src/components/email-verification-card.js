@@ -14,13 +14,13 @@ function showError(error) {
 }
 
 /** Renders nothing once the user's address is verified. */
-export function EmailVerificationCard({ style }) {
+export function EmailVerificationCard() {
   const user = useAuthState(state => state.user);
   if (!user || user.isEmailVerified) {
     return null;
   }
   return (
-    <Card style={style}>
+    <Card>
       <VerificationRow email={user.email} />
     </Card>
   );

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   isRejectedPurchase,
   submitPurchase,
 } from '../store/billing/purchases.js';
 
-export const RETRY_DELAY_MS = 5 * 60 * 1000;
+export const RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 /**
  * Submits the purchases that happen outside the Plans screen: renewals, approved

@@ -19,7 +19,7 @@ function isConnectionError({ code, message }) {
   );
 }
 
-/** Returns words for the user; the error's own message is for developers. */
+/** Returns the user-facing message; the error's own message is for developers. */
 export function getErrorMessage(error) {
   if (error.details?.userMessage) {
     return error.details.userMessage;

@@ -59,7 +59,7 @@ export async function pushPreferences({ userId, state }, remote) {
   });
 }
 
-/** Learns the server's time once per launch, also when there is nothing to push. */
+/** Calibrates the clock once per launch, also when there is nothing to push. */
 export async function calibrateClock(localData, remote) {
   const { userId, queue, clock } = localData;
   if (!clock.isCalibrated()) {

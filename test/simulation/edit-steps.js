@@ -3,7 +3,6 @@ import {
   createItem,
   deleteItems,
   restoreItem,
-  updateItem,
 } from '../../src/store/actions/items.js';
 import { saveLayout } from '../../src/store/actions/organizers.js';
 import {
@@ -12,6 +11,7 @@ import {
   setQuantity,
 } from '../../src/store/actions/stock.js';
 import { selectOrganizer } from '../../src/store/selectors.js';
+import { updateItem } from '../device-edits.js';
 import {
   createGridDrawers,
   createInventory,

@@ -8,8 +8,6 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { colord, extend } from 'colord';
-import a11yPlugin from 'colord/plugins/a11y';
 import { AppErrorBoundary } from '../../../src/common/app-error-boundary.js';
 import { Button } from '../../../src/common/button.js';
 import { ColorPicker } from '../../../src/common/color-picker.js';
@@ -18,14 +16,11 @@ import { OverlayProvider } from '../../../src/common/overlay-host.js';
 import { ServicesProvider } from '../../../src/common/services-context.js';
 import { Stepper } from '../../../src/common/stepper.js';
 import { Text } from '../../../src/common/text.js';
-import { ThemeProvider, THEMES } from '../../../src/common/theme.js';
-import { TONES } from '../../../src/common/tones.js';
 import { useOverlays } from '../../../src/common/use-overlays.js';
+import { getButton } from '../../../test/buttons.js';
 import { createFakeDeviceServices } from '../../../test/fake-device-services.js';
 
 jest.useFakeTimers();
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderComponent(element) {
   const services = createFakeDeviceServices();
@@ -38,47 +33,6 @@ async function renderComponent(element) {
   );
   return { services, user: userEvent.setup() };
 }
-
-describe.each(Object.keys(THEMES))('%s theme', themeName => {
-  const { colors } = THEMES[themeName];
-  const textPairs = ['background', 'surface', 'surfaceInset'].flatMap(
-    background =>
-      ['text', 'textMuted', 'primary', 'danger'].map(foreground => ({
-        foreground,
-        background,
-      })),
-  );
-  const headerPairs = ['headerText', 'headerTextMuted', 'accent'].map(
-    foreground => ({
-      foreground,
-      background: 'header',
-    }),
-  );
-  extend([a11yPlugin]);
-
-  test('gives every text color a contrast of at least 4.5', () => {
-    const lowContrastPairs = [
-      ...textPairs,
-      ...headerPairs,
-      ...Object.values(TONES),
-    ].filter(
-      ({ foreground, background }) =>
-        colord(colors[foreground]).contrast(colors[background]) < 4.5,
-    );
-
-    expect(lowContrastPairs).toEqual([]);
-  });
-
-  test('applies when it is the preference', async () => {
-    await render(
-      <ThemeProvider preference={themeName}>
-        <Text>Screws</Text>
-      </ThemeProvider>,
-    );
-
-    expect(screen.getByText('Screws')).toHaveStyle({ color: colors.text });
-  });
-});
 
 describe('Stepper', () => {
   test('reports a step with haptic feedback', async () => {

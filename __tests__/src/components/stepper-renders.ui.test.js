@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import countBy from 'lodash/countBy.js';
 import * as textModule from '../../../src/common/text.js';
-import { pressButtons } from '../../../test/catalog-screens.js';
+import { pressButtons } from '../../../test/buttons.js';
 import { createInventory } from '../../../test/factories.js';
 import { renderApp } from '../../../test/render-app.js';
 

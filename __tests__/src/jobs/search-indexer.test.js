@@ -1,12 +1,13 @@
 import { startSearchIndexer } from '../../../src/jobs/search-indexer.js';
 import { updateCategory } from '../../../src/store/actions/categories.js';
-import { deleteItems, updateItem } from '../../../src/store/actions/items.js';
+import { deleteItems } from '../../../src/store/actions/items.js';
 import {
   deleteOrganizer,
   updateDrawer,
 } from '../../../src/store/actions/organizers.js';
 import { adjustQuantity } from '../../../src/store/actions/stock.js';
 import { runQuery } from '../../../src/store/search/search-index.js';
+import { updateItem } from '../../../test/device-edits.js';
 import {
   createInventory,
   getDrawerId,

@@ -1,9 +1,10 @@
-import { deleteItems, updateItem } from '../../../src/store/actions/items.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import { deleteItems } from '../../../src/store/actions/items.js';
 import { selectRecord } from '../../../src/store/selectors.js';
+import { updateItem } from '../../../test/device-edits.js';
 import { createInventory } from '../../../test/factories.js';
 import { createHouseholdDevices } from '../../../test/household-devices.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const inventory = createInventory({ items: [{ name: 'Nut' }] });
 
 test('keeps concurrent edits to different fields', async () => {
@@ -23,7 +24,7 @@ test('keeps concurrent edits to different fields', async () => {
 test('keeps the later rename when the earlier device’s clock is a day fast', async () => {
   const { owner, member } = await createHouseholdDevices({
     inventory,
-    memberClockSkewMs: DAY_MS,
+    memberClockSkewMs: millisecondsInDay,
   });
   updateItem(member.session, 'item-1', { name: 'Earlier name' });
   await owner.syncOnce();
@@ -67,7 +68,7 @@ test('starts the retention period when a delete syncs, not when it was queued', 
     inventory,
   });
   deleteItems(member.session, ['item-1']);
-  advanceTime(40 * DAY_MS);
+  advanceTime(40 * millisecondsInDay);
   const reconnectedAt = server.dependencies.getNow();
 
   await member.syncOnce();

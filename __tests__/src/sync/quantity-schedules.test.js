@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createItem } from '../../../src/store/actions/items.js';
 import {
   moveStock,
@@ -12,8 +13,6 @@ import {
 } from '../../../test/device-edits.js';
 import { createInventory, getDrawerId } from '../../../test/factories.js';
 import { createHouseholdDevices } from '../../../test/household-devices.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createDevices({ stock = { A1: 10 }, ...options } = {}) {
   return createHouseholdDevices({
@@ -173,7 +172,7 @@ test('reports an overlapping merge and moves its stock to Unsorted', async () =>
 test('applies a later decrement from a device whose clock is a day slow', async () => {
   const { owner, member } = await createDevices({
     stock: { A1: 30 },
-    memberClockSkewMs: -DAY_MS,
+    memberClockSkewMs: -millisecondsInDay,
   });
   countStock(owner, 10);
   await owner.syncOnce();
@@ -186,7 +185,7 @@ test('applies a later decrement from a device whose clock is a day slow', async 
 
 test('applies a later decrement after the clock was set back offline', async () => {
   const { owner, member, setMemberClockSkew } = await createDevices();
-  setMemberClockSkew(-DAY_MS);
+  setMemberClockSkew(-millisecondsInDay);
   countStock(owner, 20);
   await owner.syncOnce();
   adjustStock(member, -2);
@@ -198,7 +197,7 @@ test('applies a later decrement after the clock was set back offline', async () 
 
 test('keeps the order of a device’s edits when its clock is corrected between them', async () => {
   const { member, setMemberClockSkew } = await createDevices();
-  setMemberClockSkew(-DAY_MS);
+  setMemberClockSkew(-millisecondsInDay);
   countStock(member, 20);
   setMemberClockSkew(0);
   adjustStock(member, -2);

@@ -1,12 +1,8 @@
-import {
-  createItem,
-  deleteItems,
-  updateItem,
-} from '../../../src/store/actions/items.js';
+import { createItem, deleteItems } from '../../../src/store/actions/items.js';
 import { createOrganizer } from '../../../src/store/actions/organizers.js';
 import { moveStock } from '../../../src/store/actions/stock.js';
 import { selectOrganizer } from '../../../src/store/selectors.js';
-import { adjustStock } from '../../../test/device-edits.js';
+import { adjustStock, updateItem } from '../../../test/device-edits.js';
 import {
   createGridDrawers,
   createInventory,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import {
   selectDrawerSummary,
   selectItems,
@@ -27,8 +28,7 @@ const SEED = 20270109;
 const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 100);
 // Unlimited shrinking of a failure outlasts the timeout, which hides the counterexample.
 const MAX_SHRINK_COUNT = 100;
-const MINUTE_MS = 60_000;
-const MAX_CLOCK_SKEW_MS = 2 * 24 * 60 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 2 * millisecondsInDay;
 const DEVICE_USER_IDS = [OWNER_ID, OWNER_ID, MEMBER_ID];
 
 const stepArbitrary = fc.record({
@@ -77,7 +77,7 @@ async function runSchedule({ steps, clockSkews }) {
 
   const expected = createExpectedState();
   for (const step of steps) {
-    now += MINUTE_MS;
+    now += millisecondsInMinute;
     await step.runStep(devices[step.deviceIndex], expected, step, server);
     // Fills the selector cache, so that a missed invalidation shows as divergence.
     readVisibleState(devices[step.deviceIndex]);

@@ -4,7 +4,7 @@ import {
   createUpsert,
   MAX_BATCH_CHANGE_COUNT,
 } from '#domain/changes';
-import { deleteItems, updateItem } from '../../../src/store/actions/items.js';
+import { deleteItems } from '../../../src/store/actions/items.js';
 import { updatePreferences } from '../../../src/store/actions/preferences.js';
 import { submitChanges } from '../../../src/store/actions/submit.js';
 import {
@@ -12,7 +12,7 @@ import {
   selectItemIds,
   selectOrganizers,
 } from '../../../src/store/selectors.js';
-import { adjustStock } from '../../../test/device-edits.js';
+import { adjustStock, updateItem } from '../../../test/device-edits.js';
 import { createInventory, ORGANIZER_ID } from '../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../test/fake-auth.js';
 import { createNetworkError } from '../../../test/fake-backend.js';

@@ -4,9 +4,10 @@ import {
   scryptSync,
   timingSafeEqual,
 } from 'node:crypto';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '#domain/accounts';
 
-const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * millisecondsInMinute;
 const RESEND_INTERVAL_MS = 30_000;
 const MAX_ATTEMPT_COUNT = 5;
 const SALT_BYTE_COUNT = 16;

@@ -1,6 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createUserError } from '../common/user-error.js';
 
-const MAX_PASSWORD_AGE_MS = 15 * 60_000;
+const MAX_PASSWORD_AGE_MS = 15 * millisecondsInMinute;
 
 /** The app answers this error by asking for the password. */
 export function createPasswordRequiredError(message) {

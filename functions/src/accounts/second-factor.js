@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { millisecondsInHour } from 'date-fns/constants';
 import { requireSecondFactor } from '../common/caller.js';
 import { updateDocument } from '../common/compare-and-swap.js';
 import { consumeRateLimit } from '../common/rate-limit.js';
@@ -19,7 +20,7 @@ import {
 const CODE_RATE_LIMIT = {
   name: 'second-factor-code',
   limit: 10,
-  windowMs: 60 * 60_000,
+  windowMs: millisecondsInHour,
   userMessage: 'Too many codes were requested. Try again in an hour.',
 };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { millisecondsInHour } from 'date-fns/constants';
 import { readActivePlan } from '../common/plan.js';
 import { consumeRateLimit } from '../common/rate-limit.js';
 import { createUserError } from '../common/user-error.js';
@@ -10,7 +11,7 @@ const MAX_RECEIPT_LENGTH = 20_000;
 const VERIFICATION_RATE_LIMIT = {
   name: 'purchase-verification',
   limit: 60,
-  windowMs: 60 * 60 * 1000,
+  windowMs: millisecondsInHour,
   userMessage: 'Purchases were checked too often. Try again in an hour.',
 };
 

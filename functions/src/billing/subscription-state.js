@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
+import { millisecondsInDay } from 'date-fns/constants';
 import { PLAN_IDS } from '#domain/plans';
 import { findProduct } from '#domain/products';
 
@@ -14,7 +15,7 @@ import { findProduct } from '#domain/products';
  */
 
 // A renewal notification can be late: Apple's third retry comes after 37 hours.
-const RENEWAL_MARGIN_MS = 2 * 24 * 60 * 60 * 1000;
+const RENEWAL_MARGIN_MS = 2 * millisecondsInDay;
 
 /** Receipts can be replayed, and notifications arrive in any order. */
 export function isOutdated(subscription, stored) {

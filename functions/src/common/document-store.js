@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk.js';
 import { createConditionalBatch } from './compare-and-swap.js';
 
 // Firestore's limit for the `in` operator.
-const MAX_QUERY_VALUE_COUNT = 30;
+export const MAX_QUERY_VALUE_COUNT = 30;
 
 /** The subset of Firestore that inventory reads and commits use, addressed by path. */
 export function createDocumentStore(firestore) {

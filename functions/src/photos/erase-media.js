@@ -6,10 +6,9 @@ import {
   PHOTO_URL_FIELDS,
   PHOTO_VARIANTS,
 } from '#domain/photos';
+import { MAX_QUERY_VALUE_COUNT } from '../common/document-store.js';
 import { readMediaRecord } from './media-index.js';
 
-// Firestore's limit for the `in` operator.
-const MAX_QUERY_VALUE_COUNT = 30;
 const ERASE_CONCURRENCY = 20;
 
 // The entry is deleted last, so an interrupted erase can be repeated.

@@ -9,7 +9,7 @@ export function canEditMedia({ userId, access }, ownerId) {
 // A guest sees a record only through a chain of undeleted records that ends
 // at a shared organizer.
 function createGuestChecks(firestore, { userId, access }, ownerId) {
-  const read = (table, recordId) =>
+  const readOwnerRecord = (table, recordId) =>
     readRecord(firestore, { ownerId, table, recordId });
 
   async function canViewOrganizer(organizer) {
@@ -22,12 +22,12 @@ function createGuestChecks(firestore, { userId, access }, ownerId) {
   async function canViewDrawer(drawer) {
     return (
       isActive(drawer) &&
-      canViewOrganizer(await read('organizers', drawer.organizerId))
+      canViewOrganizer(await readOwnerRecord('organizers', drawer.organizerId))
     );
   }
 
   async function canViewItemPhoto({ itemId }) {
-    if (!isActive(await read('items', itemId))) {
+    if (!isActive(await readOwnerRecord('items', itemId))) {
       return false;
     }
     const placements = await firestore
@@ -38,7 +38,9 @@ function createGuestChecks(firestore, { userId, access }, ownerId) {
       placements.docs
         .map(snapshot => snapshot.data())
         .filter(placement => isActive(placement) && placement.drawerId !== null)
-        .map(({ drawerId }) => read('drawers', drawerId).then(canViewDrawer)),
+        .map(({ drawerId }) =>
+          readOwnerRecord('drawers', drawerId).then(canViewDrawer),
+        ),
     );
     return results.includes(true);
   }

@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import { millisecondsInDay } from 'date-fns/constants';
 import { HOUSEHOLD_DISCLOSURE } from '#domain/sharing';
 import { consumeRateLimit } from '../common/rate-limit.js';
 import { createUserError } from '../common/user-error.js';
@@ -6,7 +7,7 @@ import { createUserError } from '../common/user-error.js';
 export const SHARING_MAIL_LIMIT = {
   name: 'sharing-mail',
   limit: 30,
-  windowMs: 24 * 60 * 60 * 1000,
+  windowMs: millisecondsInDay,
   userMessage: 'You can send 30 invitations a day. Try again tomorrow.',
 };
 

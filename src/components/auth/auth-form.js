@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
-import { Banner } from '../../common/banner.js';
+import { ErrorBanner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { toAuthFormError } from './auth-errors.js';
 
@@ -31,14 +31,7 @@ export function AuthFormError({ form }) {
   if (!errors.root) {
     return null;
   }
-  return (
-    <Banner
-      isInset
-      tone="danger"
-      icon="alert-circle-outline"
-      message={errors.root.message}
-    />
-  );
+  return <ErrorBanner message={errors.root.message} />;
 }
 
 export function AuthSubmitButton({ form, label, ...buttonProps }) {

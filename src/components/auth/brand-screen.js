@@ -1,16 +1,15 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CabinetLogo } from '../../canvas/cabinet-logo.js';
+import { useKeyboardTop } from '../../common/keyboard-safe-view.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { Text } from '../../common/text.js';
 import { createThemedStyles, SPACING } from '../../common/theme.js';
-
-const MIN_TALL_WINDOW_HEIGHT = 720;
+import { useIsShortWindow } from '../use-is-short-window.js';
 
 /** A screen headed by the logo, which yields its space to an open keyboard. */
 export function BrandScreen(screenProps) {
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardTop() > 0;
   return (
     <ScrollScreen
       title="Drawerdex"
@@ -24,7 +23,7 @@ export function BrandScreen(screenProps) {
 function BrandHeader() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = !useIsShortWindow();
   const padding = isTall ? SPACING.xxl : SPACING.sm;
 
   return (
@@ -52,22 +51,6 @@ function BrandHeader() {
       </Text>
     </View>
   );
-}
-
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    // Android emits only the "Did" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../common/banner.js';
+import { ErrorBanner } from '../../common/banner.js';
 import { Button, ButtonRow } from '../../common/button.js';
 import { Footer } from '../../common/footer.js';
 import { Text } from '../../common/text.js';
@@ -35,11 +35,7 @@ export function CodeScanner({ symbologies, hint, isActive, actions, onScan }) {
         </View>
       </Viewfinder>
       {Boolean(errorMessage) && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={errorMessage}
-        />
+        <ErrorBanner isInset={false} message={errorMessage} />
       )}
       <Footer>
         <ButtonRow>

@@ -7,7 +7,7 @@ import { usePhotoUri } from './use-photo-uri.js';
 
 const DEFAULT_FALLBACK = <Icon name="image-off-outline" color="textMuted" />;
 
-/** The thumbnail stands in for the full variant until that has loaded. */
+/** The thumbnail is the placeholder until the full variant has loaded. */
 export function PhotoImage({
   url,
   variant = 'thumbnail',

@@ -30,20 +30,16 @@ function useInvitationClaim() {
   });
 }
 
-/** One card for each open household invitation; `style` applies to each. */
-export function InvitationCards({ style }) {
+/** One card for each open household invitation. */
+export function InvitationCards() {
   const invitations = useSessionState(state => state.access.invitations);
   useInvitationClaim();
   return invitations.map(invitation => (
-    <InvitationCard
-      key={invitation.membershipId}
-      {...invitation}
-      style={style}
-    />
+    <InvitationCard key={invitation.membershipId} {...invitation} />
   ));
 }
 
-function InvitationCard({ membershipId, inviter, style }) {
+function InvitationCard({ membershipId, inviter }) {
   const { runAction, pendingRequest } = useSharingAction();
   const isAccepting = pendingRequest?.action === 'acceptInvitation';
   const isDeclining = pendingRequest?.action === 'removeMembership';
@@ -60,7 +56,7 @@ function InvitationCard({ membershipId, inviter, style }) {
     });
 
   return (
-    <Card isPadded style={style}>
+    <Card isPadded>
       <View style={styles.heading}>
         <IconTile icon="home-account" size={44} />
         <View style={styles.headingTexts}>

@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 // The user can leave the app from a system sheet, which raises no further event.
-export const SYSTEM_SHEET_TIMEOUT_MS = 5 * 60_000;
+export const SYSTEM_SHEET_TIMEOUT_MS = 5 * millisecondsInMinute;
 
 /**
  * Calls `onLock` when the user leaves the app. On Android the app's own system

@@ -2,6 +2,7 @@ import range from 'lodash/range.js';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CODE_LENGTH } from '#domain/accounts';
+import { FieldError } from '../../common/field-frame.js';
 import { Text } from '../../common/text.js';
 import {
   createThemedStyles,
@@ -48,11 +49,7 @@ export function CodeField({ value, error, onChange }) {
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {error && (
-        <Text variant="detail" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
@@ -70,6 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  error: { paddingHorizontal: 0 },
   invalidBox: { borderColor: colors.danger },
   focusedBox: { borderWidth: 2, borderColor: colors.primary },
   // iOS delivers no touches to a view whose opacity is 0.01 or less. The opacity

@@ -1,5 +1,5 @@
 import { CODE_LIFETIME_MINUTES } from '#domain/accounts';
-import { Banner } from '../../common/banner.js';
+import { ErrorBanner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { ScrollScreen } from '../../common/screen.js';
 import { StepIntro } from '../../components/auth/step-intro.js';
@@ -50,9 +50,7 @@ export function CodeScreen({ purpose, onVerified, ...screenProps }) {
         <ResendButton enabledAt={delivery.data.resendAt} onPress={resendCode} />
       )}
       {delivery.isError && (
-        <Banner
-          isInset
-          tone="danger"
+        <ErrorBanner
           icon="email-alert-outline"
           message={getErrorMessage(delivery.error)}
           action={{ label: 'Try again', onPress: resendCode }}

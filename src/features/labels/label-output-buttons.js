@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { Banner } from '../../common/banner.js';
+import { ErrorBanner } from '../../common/banner.js';
 import { Button, ButtonRow } from '../../common/button.js';
 import { ProgressBar } from '../../common/progress-bar.js';
 import { useServices } from '../../common/services-context.js';
@@ -68,12 +68,7 @@ export function LabelOutputButtons({ job, fontBytes, fileName }) {
         <ProgressBar progress={output.progress} label="Preparing labels" />
       )}
       {output.isError && (
-        <Banner
-          isInset
-          tone="danger"
-          icon="alert-circle-outline"
-          message={ERROR_MESSAGES[output.variables]}
-        />
+        <ErrorBanner message={ERROR_MESSAGES[output.variables]} />
       )}
       <ButtonRow>
         <Button

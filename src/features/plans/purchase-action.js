@@ -1,5 +1,5 @@
 import { isPaidPlan, PLAN_NAMES } from '#domain/plans';
-import { Banner } from '../../common/banner.js';
+import { Banner, ErrorBanner } from '../../common/banner.js';
 import { Button } from '../../common/button.js';
 import { useServices } from '../../common/services-context.js';
 import { isBilledByOtherStore } from './plan-offers.js';
@@ -59,10 +59,7 @@ export function PurchaseAction({
   }
   if (!offer) {
     return (
-      <Banner
-        isInset
-        tone="danger"
-        icon="alert-circle-outline"
+      <ErrorBanner
         message={`Couldn’t get prices from ${getStoreName(storeId)}.`}
         action={{ label: 'Try again', onPress: () => offersQuery.refetch() }}
       />

@@ -45,7 +45,7 @@ export function createItemFilter(inventory, filters) {
   };
 }
 
-/** Returns null without filters, which spares useInventory a comparison of every result. */
+/** Returns null without filters, so that useInventory does not compare every result. */
 export function selectFilteredItemIds(inventory, itemIds, filters) {
   return Object.values(filters).some(Boolean)
     ? itemIds.filter(createItemFilter(inventory, filters))

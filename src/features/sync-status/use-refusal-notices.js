@@ -3,7 +3,7 @@ import { getRefusalMessage } from '#domain/refusals';
 import { showNotice } from '../../common/notices.js';
 import { useSession } from '../../store/hooks.js';
 
-/** Says why an action was refused on the device, before it reached the queue. */
+/** Shows a notice for each action that is refused locally, before it reaches the queue. */
 export function useRefusalNotices() {
   const { store } = useSession();
   useEffect(

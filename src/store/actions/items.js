@@ -44,10 +44,10 @@ export function createItem(
   return result.refusal ? result : { ...result, itemId };
 }
 
-export function updateItem(session, itemId, changedFields) {
+export function editItem(session, itemId, changes) {
   return submitRecordChanges(session, 'items', itemId, item => ({
     description: `Edit “${item.name}”`,
-    changes: [createUpsert('items', itemId, changedFields)],
+    changes,
   }));
 }
 

@@ -28,7 +28,7 @@ export async function downloadPhotoFile(session, photoUrl, variant) {
   return uri;
 }
 
-/** Resolves when the server has stored the file or has refused it for good. */
+/** Resolves when the server has stored the file or has refused it permanently. */
 export async function uploadPhotoFile(session, upload, file) {
   const { photoUrl, ownerId, table, recordId } = upload;
   const { uri, variant, onProgress } = file;

@@ -98,7 +98,7 @@ export const selectItemIds = createListSelector(inventory =>
   ),
 );
 
-/** Takes time in proportion to the inventory, so it is not for hooks. */
+/** O(n) in the item count, so hooks must not call it. */
 export function selectItems(inventory) {
   return selectItemIds(inventory).map(itemId => selectItem(inventory, itemId));
 }

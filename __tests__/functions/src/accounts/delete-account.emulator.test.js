@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getPhotoFileName } from '#domain/photos';
 import { testStore } from '../../../../dev/functions/stand-ins/test-store.js';
 import { ensureAccountToken } from '../../../../functions/src/billing/billing-accounts.js';
@@ -154,7 +154,7 @@ test('requires the second factor', async () => {
 });
 
 test('requires a recent password even after a recent code', async () => {
-  client.advanceClock(20 * 60_000);
+  client.advanceClock(20 * millisecondsInMinute);
   const verifiedUser = await client.passChallenge(user, 'enable');
 
   await expect(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getActivePlan } from '#domain/plans';
 import { createAppStore } from '../../../../functions/src/billing/app-store.js';
 import { deleteBillingData } from '../../../../functions/src/billing/billing-accounts.js';
@@ -9,7 +10,6 @@ import { createTestDependencies } from '../../../../test/emulator.js';
 
 jest.mock('firebase-functions/logger');
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NOW = Date.now();
 const APP = { bundleId: 'com.drawerdex.app', appAppleId: 123 };
 const INVALID_PURCHASE = { code: 'invalid-argument' };
@@ -40,9 +40,9 @@ beforeEach(async () => {
     productId: 'drawerdex.pro.monthly',
     appAccountToken: customer.accountToken,
     inAppOwnershipType: 'PURCHASED',
-    purchaseDate: NOW - DAY_MS,
-    signedDate: NOW - DAY_MS,
-    expiresDate: NOW + DAY_MS,
+    purchaseDate: NOW - millisecondsInDay,
+    signedDate: NOW - millisecondsInDay,
+    expiresDate: NOW + millisecondsInDay,
   };
 });
 
@@ -87,7 +87,7 @@ describe('a receipt', () => {
       expect(await customer.readEntitlement()).toMatchObject({
         plan: 'pro',
         source: 'purchase',
-        renewsAt: NOW + DAY_MS,
+        renewsAt: NOW + millisecondsInDay,
       });
     },
   );
@@ -99,7 +99,7 @@ describe('a receipt', () => {
     'whose renewal is %d days overdue gives the plan %s',
     async (dayCount, expected) => {
       await customer.verifyPurchase(createReceipt());
-      const now = transaction.expiresDate + dayCount * DAY_MS;
+      const now = transaction.expiresDate + dayCount * millisecondsInDay;
 
       expect(getActivePlan(await customer.readEntitlement(), now)).toBe(
         expected,
@@ -129,7 +129,7 @@ describe('a receipt', () => {
   test('whose payload was altered after signing is rejected', async () => {
     const [header, , signature] = createReceipt().split('.');
     const [, payload] = createReceipt({
-      expiresDate: NOW + 999 * DAY_MS,
+      expiresDate: NOW + 999 * millisecondsInDay,
     }).split('.');
 
     await expect(
@@ -247,7 +247,10 @@ describe('account binding', () => {
 });
 
 describe('a notification', () => {
-  const renewal = { purchaseDate: NOW, expiresDate: NOW + 30 * DAY_MS };
+  const renewal = {
+    purchaseDate: NOW,
+    expiresDate: NOW + 30 * millisecondsInDay,
+  };
 
   beforeEach(() => customer.verifyPurchase(createReceipt()));
 
@@ -273,7 +276,7 @@ describe('a notification', () => {
     const expiresDate = NOW - 1;
     await sendNotification(
       { expiresDate },
-      { gracePeriodExpiresDate: NOW + 16 * DAY_MS },
+      { gracePeriodExpiresDate: NOW + 16 * millisecondsInDay },
     );
 
     await customer.verifyPurchase(
@@ -281,7 +284,7 @@ describe('a notification', () => {
     );
 
     expect(await customer.readEntitlement()).toMatchObject({
-      renewsAt: NOW + 16 * DAY_MS,
+      renewsAt: NOW + 16 * millisecondsInDay,
     });
   });
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   createDelete,
   createQuantityCount,
@@ -17,15 +18,14 @@ import {
 import { addUploadedPhoto } from '../../../../test/emulator-photos.js';
 import { addShare, readAccess } from '../../../../test/emulator-sharing.js';
 
-// The job covers every inventory, so the tests backdate deletes and leave its clock alone.
-const HOUR_MS = 60 * 60 * 1000;
+// The job covers every inventory, so the tests backdate deletes instead of advancing its clock.
 const CUTOFF = Date.now() - RETENTION_PERIOD_MS;
 const createBackdatedOptions = updatedAt => ({
   updatedAt,
   dependencies: createTestDependencies({ getNow: () => updatedAt }),
 });
-const EXPIRED = createBackdatedOptions(CUTOFF - HOUR_MS);
-const NOT_EXPIRED = createBackdatedOptions(CUTOFF + HOUR_MS);
+const EXPIRED = createBackdatedOptions(CUTOFF - millisecondsInHour);
+const NOT_EXPIRED = createBackdatedOptions(CUTOFF + millisecondsInHour);
 
 let user;
 let organizerId;

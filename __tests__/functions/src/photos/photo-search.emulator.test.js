@@ -87,7 +87,7 @@ describe('search', () => {
     expect(await getRemainingCount()).toBe(0);
   });
 
-  test('refuses the 21st search and leaves the counter alone', async () => {
+  test('refuses the 21st search and leaves the counter unchanged', async () => {
     await setUsage('2027-01', 20);
 
     expect(await sendImage()).toEqual({ description: null });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { showNotice } from '../../../../src/common/notices.js';
 import { clearUserStorage } from '../../../../src/sync/user-storage.js';
-import { pressButtons } from '../../../../test/catalog-screens.js';
+import { pressButtons } from '../../../../test/buttons.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { renderApp } from '../../../../test/render-app.js';
 

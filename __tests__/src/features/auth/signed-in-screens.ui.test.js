@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveRoutes } from '../../../../src/navigation/route-persistence.js';
-import { updateItem } from '../../../../src/store/actions/items.js';
 import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
 import { createSession } from '../../../../src/store/session.js';
-import { pressButtons } from '../../../../test/catalog-screens.js';
+import { pressButtons } from '../../../../test/buttons.js';
+import { updateItem } from '../../../../test/device-edits.js';
 import { createInventory } from '../../../../test/factories.js';
 import {
   createFakeAuth,

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createUpsert } from '#domain/changes';
+import { getButton, pressButtons } from '../../../../test/buttons.js';
 import {
   expectServerStock,
-  getButton,
   listServerRecords,
-  pressButtons,
 } from '../../../../test/catalog-screens.js';
 import { createInventory, getDrawerId } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';

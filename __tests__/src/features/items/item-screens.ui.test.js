@@ -7,11 +7,10 @@ import {
   createQuantityCount,
   createQuantityMove,
 } from '#domain/changes';
+import { getButton, pressButtons } from '../../../../test/buttons.js';
 import {
   expectServerStock,
-  getButton,
   listServerRecords,
-  pressButtons,
   renderGuestApp,
 } from '../../../../test/catalog-screens.js';
 import {
@@ -96,11 +95,14 @@ describe('Item detail', () => {
     const { user } = await renderWithCounts(range(5, 125));
     await pressButtons(user, 'Show all history');
 
+    const [scrollView] = screen
+      .getByLabelText('History')
+      .queryAll(({ type }) => type === 'RCTScrollView');
     const contentOffset = { x: 0, y: 0 };
     await waitFor(async () => {
       contentOffset.y += 2000;
-      const [row] = screen.getAllByText(/^You /);
-      await fireEvent.scroll(row, { nativeEvent: { contentOffset } });
+
+      await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset } });
 
       expect(screen.getByText('You counted 5 in A1')).toBeOnTheScreen();
     });

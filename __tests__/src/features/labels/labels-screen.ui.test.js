@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
+import { getButton } from '../../../../test/buttons.js';
 import { renderGuestApp } from '../../../../test/catalog-screens.js';
 import {
   createInventory,
@@ -11,7 +12,6 @@ import { launchApp, renderApp } from '../../../../test/render-app.js';
 const PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
 
-const getButton = name => screen.getByRole('button', { name });
 const findPreview = () => screen.findByRole('button', { name: /^Page/ });
 
 function createLabelsRoute(params) {

@@ -2,11 +2,10 @@ import { DeviceEventEmitter } from 'react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDelete, createUpsert } from '#domain/changes';
+import { getButton, pressButtons } from '../../../../test/buttons.js';
 import {
   expectServerStock,
-  getButton,
   listServerRecords,
-  pressButtons,
 } from '../../../../test/catalog-screens.js';
 import {
   createInventory,

@@ -1,11 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createUpsert } from '#domain/changes';
+import { getButton, pressButtons } from '../../../../test/buttons.js';
 import {
   expectServerStock,
-  getButton,
   listServerRecords,
-  pressButtons,
   renderGuestApp,
 } from '../../../../test/catalog-screens.js';
 import {

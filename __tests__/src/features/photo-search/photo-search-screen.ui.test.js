@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMediaId } from '#domain/photos';
 import { commitInventoryWrites } from '../../../../functions/src/inventory/commit-writes.js';
+import { findButton } from '../../../../test/buttons.js';
 import { createInventory } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
@@ -22,10 +23,6 @@ function updateServerPhoto(server, fields) {
       ? [{ table: 'itemPhotos', record: { ...photo, ...fields } }]
       : [];
   });
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 async function renderWithPhoto({

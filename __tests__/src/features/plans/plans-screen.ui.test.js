@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findProduct, PRODUCTS } from '#domain/products';
+import { pressButtons } from '../../../../test/buttons.js';
 import { createInventory } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
@@ -69,8 +70,7 @@ async function renderPlans({
   await waitFor(() => expect(screen.queryByText('Loading prices')).toBeNull());
   return {
     ...app.services,
-    pressButton: async name =>
-      app.user.press(await screen.findByRole('button', { name })),
+    user: app.user,
   };
 }
 
@@ -79,9 +79,9 @@ const expectText = async text =>
 
 describe('offers', () => {
   test('shows the store’s yearly price with the smallest saving', async () => {
-    const { pressButton } = await renderPlans();
+    const { user } = await renderPlans();
 
-    await pressButton('Yearly · save 25%');
+    await pressButtons(user, 'Yearly · save 25%');
 
     await expectText('Get Standard for 27 € a year');
   });
@@ -102,10 +102,10 @@ describe('offers', () => {
   );
 
   test('can be requested again after the store returned none', async () => {
-    const { billing, pressButton } = await renderPlans({ offers: [] });
+    const { billing, user } = await renderPlans({ offers: [] });
     billing.getOffers.mockResolvedValue(OFFERS);
 
-    await pressButton('Try again');
+    await pressButtons(user, 'Try again');
 
     await expectText('Get Standard for 3 € a month');
   });
@@ -123,9 +123,9 @@ describe('offers', () => {
 
 describe('a purchase', () => {
   test('carries the account token to the store', async () => {
-    const { billing, pressButton } = await renderPlans();
+    const { billing, user } = await renderPlans();
 
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
 
     await expectText(/Your new plan is active/);
     expect(billing.purchasePlan).toHaveBeenCalledWith({
@@ -135,8 +135,8 @@ describe('a purchase', () => {
   });
 
   test('is no longer announced once another plan is selected', async () => {
-    const { pressButton } = await renderPlans();
-    await pressButton(/Get Standard/);
+    const { user } = await renderPlans();
+    await pressButtons(user, /Get Standard/);
     await expectText(/Your new plan is active/);
 
     await fireEvent.press(screen.getByRole('radio', { name: /Pro/ }));
@@ -147,27 +147,27 @@ describe('a purchase', () => {
   });
 
   test('that was cancelled says that nothing was charged', async () => {
-    const { billing, pressButton } = await renderPlans();
+    const { billing, user } = await renderPlans();
     billing.purchasePlan.mockResolvedValue({ status: 'cancelled' });
 
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
 
     await expectText(/You weren’t charged/);
   });
 
   test('that failed is explained in plain words', async () => {
-    const { billing, pressButton } = await renderPlans();
+    const { billing, user } = await renderPlans();
     billing.purchasePlan.mockRejectedValue({ code: 'store-error' });
 
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
 
     await expectText(/Check your store account and payment method/);
   });
 
   test('that is pending takes effect when the store approves it', async () => {
-    const { billing, simulate, pressButton } = await renderPlans();
+    const { billing, simulate, user } = await renderPlans();
     billing.purchasePlan.mockResolvedValue({ status: 'pending' });
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
     await expectText(/waiting for approval/);
 
     await act(() => simulate.updatePurchase(createPurchase(STANDARD_MONTHLY)));
@@ -176,17 +176,17 @@ describe('a purchase', () => {
   });
 
   test('that was paid but not confirmed does not ask for another', async () => {
-    const { pressButton } = await renderPlans({
+    const { user } = await renderPlans({
       verifyPurchase: () => Promise.reject(createNetworkError()),
     });
 
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
 
     await expectText(/no need to buy again/);
   });
 
   test('of a lower plan starts at the next renewal', async () => {
-    const { billing, pressButton } = await renderPlans({
+    const { billing, user } = await renderPlans({
       entitlement: createEntitlement(PRO_MONTHLY),
     });
     billing.purchasePlan.mockResolvedValue({
@@ -195,7 +195,7 @@ describe('a purchase', () => {
     });
 
     await fireEvent.press(screen.getByRole('radio', { name: /Standard/ }));
-    await pressButton(/Get Standard/);
+    await pressButtons(user, /Get Standard/);
 
     await expectText(/changes at the next renewal/);
   });
@@ -206,21 +206,21 @@ describe('restoring', () => {
     ['an active subscription', [createPurchase(PRO_MONTHLY)], /is restored/],
     ['no subscription', [], /has no active subscription/],
   ])('reports %s', async (description, purchases, expected) => {
-    const { billing, pressButton } = await renderPlans();
+    const { billing, user } = await renderPlans();
     billing.restorePurchases.mockResolvedValue(purchases);
 
-    await pressButton(/Restore purchases/);
+    await pressButtons(user, /Restore purchases/);
 
     await expectText(expected);
   });
 
   test('reports a subscription of another account', async () => {
-    const { billing, pressButton } = await renderPlans({
+    const { billing, user } = await renderPlans({
       verifyPurchase: () => ({ plan: 'free', belongsToOtherAccount: true }),
     });
     billing.restorePurchases.mockResolvedValue([createPurchase(PRO_MONTHLY)]);
 
-    await pressButton(/Restore purchases/);
+    await pressButtons(user, /Restore purchases/);
 
     await expectText(/belongs to another Drawerdex account/);
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { pressButtons } from '../../../../test/buttons.js';
 import { createInventory } from '../../../../test/factories.js';
 import { renderApp } from '../../../../test/render-app.js';
 
@@ -18,10 +19,6 @@ async function renderItems(items, routeName = 'Restock') {
     inventory: createInventory({ items }),
     initialRoute: { name: routeName },
   }));
-}
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 test('lists a low item with its total and shortfall', async () => {
@@ -55,7 +52,7 @@ test('shares the list as text', async () => {
     { name: 'Epoxy', brand: 'UHU', expiresOn: '2020-03-01' },
   ]);
 
-  await pressButton('Share list');
+  await pressButtons(user, 'Share list');
 
   expect(services.share.shareText).toHaveBeenCalledWith({
     title: 'Restock list',
@@ -66,8 +63,8 @@ test('shares the list as text', async () => {
 test('adds the shortfall by default', async () => {
   await renderItems([LOW_ITEM]);
 
-  await pressButton('Add stock of M3 nut');
-  await pressButton('Add stock');
+  await pressButtons(user, 'Add stock of M3 nut');
+  await pressButtons(user, 'Add stock');
 
   expect(await screen.findByText('Added 3 of M3 nut')).toBeOnTheScreen();
   expect(screen.getByText('Nothing to restock')).toBeOnTheScreen();
@@ -75,7 +72,7 @@ test('adds the shortfall by default', async () => {
 
 test('asks before discarding a typed quantity', async () => {
   await renderItems([LOW_ITEM]);
-  await pressButton('Add stock of M3 nut');
+  await pressButtons(user, 'Add stock of M3 nut');
   await user.paste(screen.getByLabelText('Quantity bought'), '50');
 
   await act(() => services.simulate.pressBack());
@@ -86,11 +83,11 @@ test('asks before discarding a typed quantity', async () => {
 describe('adding stock of a dated item', () => {
   beforeEach(async () => {
     await renderItems([{ name: 'Epoxy', expiresOn: getRelativeDate(-4) }]);
-    await pressButton('Add stock of Epoxy');
+    await pressButtons(user, 'Add stock of Epoxy');
   });
 
   test('requires the new date', async () => {
-    await pressButton('Add stock');
+    await pressButtons(user, 'Add stock');
 
     expect(
       await screen.findByText('Choose the date on the new pack.'),
@@ -101,14 +98,14 @@ describe('adding stock of a dated item', () => {
     ['Keep as a separate item', '4 days ago'],
     ['Throw it out', 'Nothing to restock'],
   ])('after "%s" shows "%s"', async (optionName, expectedText) => {
-    await pressButton(/^New expiry date/);
+    await pressButtons(user, /^New expiry date/);
     await fireEvent.changeText(
       screen.getByLabelText('Date picker'),
       getRelativeDate(400),
     );
 
     await user.press(screen.getByText(optionName));
-    await pressButton('Add stock');
+    await pressButtons(user, 'Add stock');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -128,11 +125,11 @@ describe('Account rows', () => {
   test('Retailer changes where Find replacement searches', async () => {
     await user.press(screen.getByText('amazon.com'));
     await user.press(screen.getByText('Mouser'));
-    await pressButton('Back');
-    await pressButton(/^Restock/);
-    await pressButton('Add stock of M3 nut');
+    await pressButtons(user, 'Back');
+    await pressButtons(user, /^Restock/);
+    await pressButtons(user, 'Add stock of M3 nut');
 
-    await pressButton('Find replacement');
+    await pressButtons(user, 'Find replacement');
 
     expect(services.links.openUrl).toHaveBeenCalledWith(
       'https://www.mouser.com/c/?q=M3%20nut',

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createDrawerUrl } from '#domain/drawer-links';
 import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
+import { findButton } from '../../../../test/buttons.js';
 import {
   createInventory,
   getQrCode,
@@ -25,7 +26,6 @@ const LABEL_URL = createDrawerUrl('drawerdex.test', getQrCode('A2'));
 const UNKNOWN_LABEL_URL = createDrawerUrl('drawerdex.test', 'unknown');
 const NOT_FOUND_TITLE = 'Drawer not found or not shared with you';
 
-const findButton = name => screen.findByRole('button', { name });
 const findDrawerTitle = () => screen.findByText('Adhesives');
 
 async function addShare({ server }) {

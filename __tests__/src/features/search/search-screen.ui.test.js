@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setLocalValue } from '../../../../src/store/local-values.js';
+import { findButton } from '../../../../test/buttons.js';
 import { renderGuestApp } from '../../../../test/catalog-screens.js';
 import { createInventory, ORGANIZER_ID } from '../../../../test/factories.js';
 import { renderApp } from '../../../../test/render-app.js';
@@ -28,10 +29,6 @@ async function openSearch({ query, params, ...options } = {}) {
     await user.paste(screen.getByRole('searchbox'), query);
   }
   return user;
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 function findLayoutHandler(element) {

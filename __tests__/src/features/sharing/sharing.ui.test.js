@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButtons } from '../../../../test/buttons.js';
 import { createInventory, ORGANIZER_ID } from '../../../../test/factories.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
@@ -40,23 +41,20 @@ beforeEach(() => {
   };
 });
 
-async function renderSharing(options) {
-  const app = await renderApp({
+function renderSharing(options) {
+  return renderApp({
     ...options,
     functions: { sharing: ({ action, ...input }) => actions[action](input) },
   });
-  const pressButton = async name =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, pressButton };
 }
 
 async function sendInvitation(email) {
-  const { user, pressButton } = await renderSharing({
+  const { user } = await renderSharing({
     initialRoute: HOUSEHOLD_ROUTE,
   });
-  await pressButton('Invite by email');
+  await pressButtons(user, 'Invite by email');
   await user.paste(screen.getByLabelText('Email'), email);
-  await pressButton('Send invitation');
+  await pressButtons(user, 'Send invitation');
 }
 
 describe('Household', () => {
@@ -79,10 +77,10 @@ describe('Household', () => {
   });
 
   test('asks before discarding a typed address', async () => {
-    const { services, user, pressButton } = await renderSharing({
+    const { services, user } = await renderSharing({
       initialRoute: HOUSEHOLD_ROUTE,
     });
-    await pressButton('Invite by email');
+    await pressButtons(user, 'Invite by email');
     await user.paste(screen.getByLabelText('Email'), 'olivia@');
 
     await act(() => services.simulate.pressBack());
@@ -118,13 +116,13 @@ describe('Household', () => {
     '"%s" removes the own membership after confirmation',
     async (label, confirmLabel, ownerId) => {
       actions.getHousehold.mockReturnValue(createHousehold({ ownerId }));
-      const { pressButton } = await renderSharing({
+      const { user } = await renderSharing({
         initialRoute: HOUSEHOLD_ROUTE,
       });
 
-      await pressButton(label);
+      await pressButtons(user, label);
       actions.getHousehold.mockReturnValue({ household: null });
-      await pressButton(confirmLabel);
+      await pressButtons(user, confirmLabel);
 
       expect(await screen.findByText('Start a household')).toBeOnTheScreen();
       expect(actions.removeMembership).toHaveBeenCalledWith({
@@ -135,11 +133,11 @@ describe('Household', () => {
 
   test('loads again after a failure', async () => {
     actions.getHousehold.mockRejectedValueOnce(createNetworkError());
-    const { pressButton } = await renderSharing({
+    const { user } = await renderSharing({
       initialRoute: HOUSEHOLD_ROUTE,
     });
 
-    await pressButton('Try again');
+    await pressButtons(user, 'Try again');
 
     expect(await screen.findByText('Start a household')).toBeOnTheScreen();
   });
@@ -166,9 +164,9 @@ describe('an invitation on Home', () => {
   };
 
   test('can be declined', async () => {
-    const { pressButton } = await renderSharing({ access });
+    const { user } = await renderSharing({ access });
 
-    await pressButton('Decline');
+    await pressButtons(user, 'Decline');
 
     expect(await screen.findByText('Invitation declined')).toBeOnTheScreen();
     expect(actions.removeMembership).toHaveBeenCalledWith({
@@ -180,9 +178,9 @@ describe('an invitation on Home', () => {
     actions.acceptInvitation.mockRejectedValue({
       details: { userMessage: 'This invitation is no longer open.' },
     });
-    const { pressButton } = await renderSharing({ access });
+    const { user } = await renderSharing({ access });
 
-    await pressButton('Accept');
+    await pressButtons(user, 'Accept');
 
     expect(
       await screen.findByText('This invitation is no longer open.'),
@@ -209,14 +207,14 @@ describe('a guest', () => {
   });
 
   test('can leave the organizer', async () => {
-    const { pressButton } = await renderAsGuest({
+    const { user } = await renderAsGuest({
       ...SHARES_ROUTE,
       name: 'Organizer',
     });
 
-    await pressButton('More');
-    await pressButton('Leave organizer');
-    await pressButton('Leave');
+    await pressButtons(user, 'More');
+    await pressButtons(user, 'Leave organizer');
+    await pressButtons(user, 'Leave');
 
     expect(
       await screen.findByText('You left “Bench cabinet”'),

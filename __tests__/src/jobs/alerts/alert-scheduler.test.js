@@ -3,12 +3,10 @@ import {
   ALERT_DEBOUNCE_MS,
   startAlertScheduler,
 } from '../../../../src/jobs/alerts/alert-scheduler.js';
-import {
-  deleteItems,
-  updateItem,
-} from '../../../../src/store/actions/items.js';
+import { deleteItems } from '../../../../src/store/actions/items.js';
 import { updatePreferences } from '../../../../src/store/actions/preferences.js';
 import { setQuantity } from '../../../../src/store/actions/stock.js';
+import { updateItem } from '../../../../test/device-edits.js';
 import { createInventory, getDrawerId } from '../../../../test/factories.js';
 import { commitChangeLists } from '../../../../test/server-accounts.js';
 import {

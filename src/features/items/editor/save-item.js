@@ -1,5 +1,4 @@
-import { createItem } from '../../../store/actions/items.js';
-import { submitRecordChanges } from '../../../store/actions/submit.js';
+import { createItem, editItem } from '../../../store/actions/items.js';
 import { saveItemPhotos } from '../../../store/photos/photo-actions.js';
 import { createItemChanges } from './item-changes.js';
 import { itemFormSchema } from './item-form-schema.js';
@@ -37,8 +36,5 @@ function saveExistingItem(session, { itemId, baseValues, values }) {
   if (photoResult.refusal || changes.length === 0) {
     return photoResult;
   }
-  return submitRecordChanges(session, 'items', itemId, item => ({
-    description: `Edit “${item.name}”`,
-    changes,
-  }));
+  return editItem(session, itemId, changes);
 }
