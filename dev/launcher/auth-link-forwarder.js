@@ -37,7 +37,10 @@ async function forwardNewAuthLinks() {
     `${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
   );
   const { oobCodes } = await response.json();
-  for (const request of oobCodes) {
+  const requests = oobCodes.filter(
+    ({ requestType }) => requestType in MAIL_TEMPLATES,
+  );
+  for (const request of requests) {
     if (!forwardedCodes.has(request.oobCode)) {
       forwardedCodes.add(request.oobCode);
       await sendAuthLink(request);
