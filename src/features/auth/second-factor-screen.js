@@ -5,6 +5,7 @@ export function SecondFactorScreen() {
   const signOut = useSignOut();
   return (
     <CodeScreen
+      title="Two-factor"
       purpose="sign-in"
       leading="none"
       actions={[{ label: 'Sign out', onPress: signOut }]}
