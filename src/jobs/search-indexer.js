@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import throttle from 'lodash/throttle.js';
 import { selectItem } from '../store/selectors.js';
 import { createSearchDocument } from '../store/search/document-fields.js';
 import {
@@ -9,6 +10,8 @@ import {
 
 // Half of a 60 Hz frame, so touches are handled between slices.
 const SLICE_DURATION_MS = 8;
+// An open search runs and renders again at each update, which takes far longer than a slice.
+const PROGRESS_INTERVAL_MS = 1000;
 
 // Unlike selectItemIds, this leaves the visibility check of each item to the slices.
 function listStoredItemIds(inventory) {
@@ -35,12 +38,17 @@ function updateItem(index, inventory, itemId) {
 /** Builds the session's search index in slices and keeps it current. Returns the stop function. */
 export function startSearchIndexer({ inventory, searchStore }) {
   const pendingItemIds = new Set();
+  const publishProgress = throttle(
+    () => searchStore.setState({ isIndexing: true }),
+    PROGRESS_INTERVAL_MS,
+    { trailing: false },
+  );
   let timeoutId = null;
+  let hasChanged = false;
 
   function runSlice() {
     const { index, isIndexing: wasIndexing } = searchStore.getState();
     const deadline = Date.now() + SLICE_DURATION_MS;
-    let hasChanged = false;
     for (const itemId of pendingItemIds) {
       pendingItemIds.delete(itemId);
       hasChanged = updateItem(index, inventory, itemId) || hasChanged;
@@ -48,10 +56,15 @@ export function startSearchIndexer({ inventory, searchStore }) {
         break;
       }
     }
-    const isIndexing = pendingItemIds.size > 0;
-    timeoutId = isIndexing ? setTimeout(runSlice, 0) : null;
-    if (hasChanged || isIndexing !== wasIndexing) {
-      searchStore.setState({ isIndexing });
+    if (pendingItemIds.size > 0) {
+      timeoutId = setTimeout(runSlice, 0);
+      publishProgress();
+      return;
+    }
+    timeoutId = null;
+    if (hasChanged || wasIndexing) {
+      hasChanged = false;
+      searchStore.setState({ isIndexing: false });
     }
   }
 

@@ -1,6 +1,6 @@
 import { startSearchIndexer } from '../../../src/jobs/search-indexer.js';
 import { updateCategory } from '../../../src/store/actions/categories.js';
-import { deleteItems } from '../../../src/store/actions/items.js';
+import { createItem, deleteItems } from '../../../src/store/actions/items.js';
 import {
   deleteOrganizer,
   updateDrawer,
@@ -63,6 +63,26 @@ test('publishes partial results when a slice reaches its deadline', () => {
     { isIndexing: true, resultCount: 1 },
     { isIndexing: false, resultCount: 2 },
   ]);
+});
+
+test('publishes partial results once for slices within one second', () => {
+  for (const name of ['Bolt', 'Nut', 'Washer']) {
+    createItem(session, {
+      ownerId: session.userId,
+      fields: { name },
+      placements: [],
+    });
+  }
+  let time = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (time += 10));
+  const indexingFlags = [];
+  session.searchStore.subscribe(({ isIndexing }) =>
+    indexingFlags.push(isIndexing),
+  );
+
+  jest.runAllTimers();
+
+  expect(indexingFlags).toEqual([true, false]);
 });
 
 describe('after the first build', () => {
