@@ -1,26 +1,34 @@
+import { isActive } from '#domain/records';
 import { getStockStatus, listVisiblePlacements } from './items.js';
 
-function isUnsortedPlacement(placement) {
-  return placement.drawerId === null;
+function isActiveInDrawer(placement) {
+  return isActive(placement) && placement.drawerId !== null;
+}
+
+/** A quick check that rules out most items, since launch visits all of them. */
+function canHaveFlag(replica, item) {
+  if (item.minQuantity || item.expiresOn) {
+    return true;
+  }
+  const placements = replica.listRecords('placements', 'itemId', item.id);
+  return placements.length === 0 || !placements.every(isActiveInDrawer);
 }
 
 function addItemIfFlagged({ cache, today }, replica, item) {
-  const placements = listVisiblePlacements(replica, item);
-  if (placements.length === 0) {
+  if (!item || !canHaveFlag(replica, item)) {
     return;
   }
-  const isUnsorted = placements.some(isUnsortedPlacement);
-  if (isUnsorted || item.minQuantity || item.expiresOn) {
-    const { isLow, expiryStatus } = getStockStatus(item, placements, today);
-    if (isUnsorted || isLow || expiryStatus) {
-      cache.flaggedItems.set(item.id, {
-        item,
-        role: replica.role,
-        isUnsorted,
-        isLow,
-        expiryStatus,
-      });
-    }
+  const placements = listVisiblePlacements(replica, item);
+  const isUnsorted = placements.some(({ drawerId }) => drawerId === null);
+  const { isLow, expiryStatus } = getStockStatus(item, placements, today);
+  if (placements.length > 0 && (isUnsorted || isLow || expiryStatus)) {
+    cache.flaggedItems.set(item.id, {
+      item,
+      role: replica.role,
+      isUnsorted,
+      isLow,
+      expiryStatus,
+    });
   }
 }
 
