@@ -44,6 +44,7 @@ function ZoomHint({ limits: { viewport, content } }) {
 function ZoomableCabinet({
   layout,
   viewport,
+  isMeasured,
   onDrawerPress,
   onDragSelect,
   ...layerProps
@@ -108,12 +109,15 @@ function ZoomableCabinet({
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.viewport} collapsable={false}>
-        <CabinetCanvas
-          {...sharedProps}
-          viewport={viewport}
-          transform={transform}
-          layoutScale={layoutScale}
-        />
+        {/* Drawing at the estimated size first would create the surface twice. */}
+        {isMeasured && (
+          <CabinetCanvas
+            {...sharedProps}
+            viewport={viewport}
+            transform={transform}
+            layoutScale={layoutScale}
+          />
+        )}
         <Animated.View style={zoomStyle}>
           <View style={layoutStyle}>
             {hasAxes && (
@@ -161,7 +165,11 @@ export function Cabinet(props) {
       style={[styles.container, !viewport && styles.unmeasured]}
       onLayout={handleLayout}
     >
-      <ZoomableCabinet {...props} viewport={viewport ?? windowSize} />
+      <ZoomableCabinet
+        {...props}
+        viewport={viewport ?? windowSize}
+        isMeasured={viewport !== null}
+      />
     </View>
   );
 }
