@@ -1,5 +1,4 @@
 import isEqual from 'lodash/isEqual.js';
-import throttle from 'lodash/throttle.js';
 import { selectItem } from '../store/selectors.js';
 import { createSearchDocument } from '../store/search/document-fields.js';
 import {
@@ -11,7 +10,8 @@ import {
 // Half of a 60 Hz frame, so touches are handled between slices.
 const SLICE_DURATION_MS = 8;
 // An open search runs and renders again at each update, which takes far longer than a slice.
-const PROGRESS_INTERVAL_MS = 1000;
+// Counting slices instead of time keeps those renders from displacing the indexing on a slow phone.
+const SLICES_PER_PROGRESS_UPDATE = 100;
 
 // Unlike selectItemIds, this leaves the visibility check of each item to the slices.
 function listStoredItemIds(inventory) {
@@ -38,11 +38,7 @@ function updateItem(index, inventory, itemId) {
 /** Builds the session's search index in slices and keeps it current. Returns the stop function. */
 export function startSearchIndexer({ inventory, searchStore }) {
   const pendingItemIds = new Set();
-  const publishProgress = throttle(
-    () => searchStore.setState({ isIndexing: true }),
-    PROGRESS_INTERVAL_MS,
-    { trailing: false },
-  );
+  let sliceCount = 0;
   let timeoutId = null;
   let hasChanged = false;
 
@@ -58,10 +54,14 @@ export function startSearchIndexer({ inventory, searchStore }) {
     }
     if (pendingItemIds.size > 0) {
       timeoutId = setTimeout(runSlice, 0);
-      publishProgress();
+      if (sliceCount % SLICES_PER_PROGRESS_UPDATE === 0) {
+        searchStore.setState({ isIndexing: true });
+      }
+      sliceCount += 1;
       return;
     }
     timeoutId = null;
+    sliceCount = 0;
     if (hasChanged || wasIndexing) {
       hasChanged = false;
       searchStore.setState({ isIndexing: false });

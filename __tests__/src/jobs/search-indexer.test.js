@@ -65,7 +65,7 @@ test('publishes partial results when a slice reaches its deadline', () => {
   ]);
 });
 
-test('publishes partial results once for slices within one second', () => {
+test('publishes partial results once for several consecutive slices', () => {
   for (const name of ['Bolt', 'Nut', 'Washer']) {
     createItem(session, {
       ownerId: session.userId,
