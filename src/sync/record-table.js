@@ -2,21 +2,28 @@
 export function createRecordTable(initialRecords) {
   const recordsById = new Map();
   initialRecords.forEach(record => recordsById.set(record.id, record));
-  // field -> field value -> records
+  // field -> field value -> records. They are held in an array, which is cheap to
+  // build at launch, and from the first removal in a set, which removes in O(1).
   const indexesByField = new Map();
 
   function addToIndex(index, field, record) {
     const matches = index.get(record[field]);
-    if (matches) {
+    if (!matches) {
+      index.set(record[field], [record]);
+    } else if (Array.isArray(matches)) {
       matches.push(record);
     } else {
-      index.set(record[field], [record]);
+      matches.add(record);
     }
   }
 
   function removeFromIndex(index, field, record) {
-    const matches = index.get(record[field]);
-    matches.splice(matches.lastIndexOf(record), 1);
+    let matches = index.get(record[field]);
+    if (Array.isArray(matches)) {
+      matches = new Set(matches);
+      index.set(record[field], matches);
+    }
+    matches.delete(record);
   }
 
   function buildIndex(field) {
@@ -35,7 +42,8 @@ export function createRecordTable(initialRecords) {
       return [...recordsById.values()];
     }
     const index = indexesByField.get(field) ?? buildIndex(field);
-    return index.get(value) ?? [];
+    const matches = index.get(value) ?? [];
+    return Array.isArray(matches) ? matches : [...matches];
   }
 
   /** Replaces the record with `recordId`; an undefined `record` removes it. */
