@@ -1,3 +1,4 @@
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 import { v4 as createUuid } from 'uuid';
 import { MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
 import { getGroupKey } from './storage-keys.js';
@@ -32,8 +33,8 @@ export function createChangeQueue(storage, storedGroups) {
 
   /** Returns the oldest unacknowledged groups that fit one request. */
   function getNextBatch() {
-    const unsentGroups = groups.filter(
-      ({ index }) => index > acknowledgedIndex,
+    const unsentGroups = groups.slice(
+      sortedLastIndexBy(groups, { index: acknowledgedIndex }, 'index'),
     );
     const batch = [];
     let changeCount = 0;

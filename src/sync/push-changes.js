@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty.js';
+import keyBy from 'lodash/keyBy.js';
 import omitBy from 'lodash/omitBy.js';
 
 // A full batch takes longer than the default on a slow connection.
@@ -13,8 +14,9 @@ function commitChanges({ clock }, remote, request) {
 }
 
 function describeRefusals(batch, refusals) {
+  const refusalsBySequence = keyBy(refusals, 'sequence');
   return batch.flatMap(({ index, sequence, description, updatedAt }) => {
-    const refusal = refusals.find(entry => entry.sequence === sequence);
+    const refusal = refusalsBySequence[sequence];
     return refusal ? [{ index, description, updatedAt, refusal }] : [];
   });
 }
