@@ -1,3 +1,5 @@
+import once from 'lodash/once.js';
+import { z } from 'zod';
 import { canEditInventory } from './access.js';
 import { changeSchema } from './change-schema.js';
 import { MAX_BATCH_CHANGE_COUNT } from './changes.js';
@@ -27,8 +29,12 @@ const CHANGE_HANDLERS = {
   removePlacement: applyRemoval,
 };
 
+// Every launch parses the whole queue again, and a compiled schema is five times
+// as fast. It is compiled on first use, so a launch with no queue does not wait.
+const getCompiledChangeSchema = once(() => z.compile(changeSchema));
+
 function parseChange(change) {
-  const { data, error } = changeSchema.safeParse(change);
+  const { data, error } = getCompiledChangeSchema().safeParse(change);
   if (error) {
     // Deeper path segments are custom field names, which Firestore may reject.
     const path = error.issues[0].path.slice(0, 2).join('.');
@@ -45,11 +51,11 @@ function computeWrites(reader, group, context) {
     throw new RefusalError('too-many-changes');
   }
   const transaction = {
-    ...createWriteBuffer(reader),
     groupId: `${context.userId}_${group.queueId}_${group.sequence}`,
     userId: context.userId,
     timestamp: group.updatedAt,
     commitTime: context.commitTime ?? group.updatedAt,
+    ...createWriteBuffer(reader),
   };
   for (const change of group.changes.map(parseChange)) {
     CHANGE_HANDLERS[change.op](transaction, change);

@@ -5,7 +5,6 @@
 // A placement whose whole stock was moved is an empty tombstone with `movedTo`. A
 // late debit follows the stock there, instead of stopping at 0.
 
-import omit from 'lodash/omit.js';
 import { getCurrentDrawerId } from './drawers.js';
 import { getPlacementId } from './placements.js';
 import { createRecord, isActive } from './records.js';
@@ -18,8 +17,8 @@ function createEmptyPlacement(itemId, drawerId, timestamp) {
   );
 }
 
-function activatePlacement(placement) {
-  return { ...omit(placement, 'movedTo'), deletedAt: null };
+function activatePlacement({ movedTo, ...placement }) {
+  return { ...placement, deletedAt: null };
 }
 
 /** Returns the placement to change, or an empty tombstone when none is stored. */
