@@ -1,5 +1,9 @@
+import { createSelectorCache } from './selector-cache.js';
 import { updateItemFlags } from './selectors/flagged-items.js';
 import { selectItem } from './selectors/items.js';
+
+// Above this count, deriving Home again costs less than updating it item by item.
+export const MAX_INCREMENTAL_ITEM_COUNT = 2000;
 
 /** The properties of an item that summaries and lists are derived from. */
 function getSummaryKey(item) {
@@ -97,6 +101,10 @@ export function invalidateWrites(inventory, update) {
   const itemIds = new Set(
     invalidateLayouts(inventory, update).concat(listWrittenItemIds(update)),
   );
+  if (itemIds.size > MAX_INCREMENTAL_ITEM_COUNT) {
+    inventory.cache = createSelectorCache();
+    return itemIds;
+  }
   const summaryItemIds = [...itemIds].filter(itemId =>
     invalidateItem(inventory, itemId),
   );
