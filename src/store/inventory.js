@@ -14,12 +14,32 @@ function getLocalDate() {
  */
 export function createInventory(listReplicas) {
   const store = createStore(() => ({ itemIds: new Set() }));
+  let batchedItemIds = null;
 
   function publishWrites(replica, writes) {
-    if (writes.length > 0) {
-      store.setState({
-        itemIds: invalidateWrites(inventory, { replica, writes }),
-      });
+    if (writes.length === 0) {
+      return;
+    }
+    const itemIds = invalidateWrites(inventory, { replica, writes });
+    if (batchedItemIds) {
+      itemIds.forEach(itemId => batchedItemIds.add(itemId));
+    } else {
+      store.setState({ itemIds });
+    }
+  }
+
+  /**
+   * Returns `runActions()` and announces its writes once, because every mounted
+   * screen runs its selectors at each announcement. Calls must not be nested.
+   */
+  function batchUpdates(runActions) {
+    const itemIds = new Set();
+    batchedItemIds = itemIds;
+    try {
+      return runActions();
+    } finally {
+      batchedItemIds = null;
+      store.setState({ itemIds });
     }
   }
 
@@ -46,6 +66,7 @@ export function createInventory(listReplicas) {
     cache: createSelectorCache(),
     listReplicas,
     publishWrites,
+    batchUpdates,
     publishReplicas,
     refreshDate,
   };

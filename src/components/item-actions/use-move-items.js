@@ -1,11 +1,9 @@
-import map from 'lodash/map.js';
 import { formatCount } from '#domain/text';
 import { formatNumber } from '../../common/formatting.js';
 import { useOverlays } from '../../common/use-overlays.js';
-import { copyItem } from '../../store/actions/items.js';
+import { copyItems } from '../../store/actions/copy-items.js';
 import { moveStock } from '../../store/actions/stock.js';
 import { useSession } from '../../store/hooks.js';
-import { saveItemPhotos } from '../../store/photos/photo-actions.js';
 import {
   findPlacement,
   selectDrawer,
@@ -74,7 +72,14 @@ function transferEntries(session, entries, fromDrawerId, destination) {
   const { drawerId: toDrawerId, shouldCopy } = destination;
   const drawerName = getDrawerName(selectDrawer(session.inventory, toDrawerId));
   const result = shouldCopy
-    ? copyEntries(session, entries, toDrawerId)
+    ? copyItems(
+        session,
+        entries.map(({ itemId, quantity, movedQuantity }) => ({
+          itemId,
+          drawerId: toDrawerId,
+          quantity: movedQuantity ?? quantity,
+        })),
+      )
     : moveStock(
         session,
         entries.map(({ itemId, movedQuantity }) => ({
@@ -87,28 +92,6 @@ function transferEntries(session, entries, fromDrawerId, destination) {
   showResultNotice(
     result,
     `${shouldCopy ? 'Copied' : 'Moved'} ${describeEntries(entries)} to ${drawerName}`,
-  );
-}
-
-function copyEntry(session, { itemId, quantity, movedQuantity }, drawerId) {
-  const result = copyItem(session, {
-    itemId,
-    drawerId,
-    quantity: movedQuantity ?? quantity,
-  });
-  if (!result.refusal) {
-    const { photos } = selectItem(session.inventory, itemId);
-    saveItemPhotos(session, result.itemId, map(photos, 'url'));
-  }
-  return result;
-}
-
-function copyEntries(session, entries, drawerId) {
-  const results = entries.map(entry => copyEntry(session, entry, drawerId));
-  return (
-    results.find(result => result.refusal) ?? {
-      undo: () => results.forEach(result => result.undo()),
-    }
   );
 }
 
