@@ -15,7 +15,7 @@ export const selectOrganizer = createCachedSelector(
     const replica = findReplica(inventory, 'organizers', organizerId);
     const drawers = listActiveDrawers(replica, organizerId)
       .sort(compareByCell)
-      .map(drawer => ({ ...drawer, address: getDrawerAddress(drawer) }));
+      .map(drawer => ({ address: getDrawerAddress(drawer), ...drawer }));
     return { ...organizer, drawers };
   },
 );
