@@ -1,7 +1,7 @@
 import { suggestMapping } from './csv/column-mapping.js';
 import { listDataRecords, readCsvTable } from './csv/csv-table.js';
 import { createFieldReaders } from './csv/field-readers.js';
-import { parseRow } from './csv/row-parser.js';
+import { createRowParser } from './csv/row-parser.js';
 import { checkFileSize, decodeFile, ImportFileError } from './import-file.js';
 import { createMessageList } from './message-list.js';
 
@@ -23,24 +23,24 @@ export function parseCsvTable(table, mapping, answers = {}) {
   if (records.length === 0) {
     return createFileFailure('This file has a header but no rows below it.');
   }
-  const { readers, questions } = createFieldReaders(mapping, {
+  const readers = createFieldReaders(mapping, {
     records,
     answers,
     delimiter: table.delimiter,
   });
   const errors = createMessageList();
   const warnings = createMessageList();
-  const context = {
-    readers,
+  const parseRow = createRowParser(readers, {
     columnCount: mapping.columns.length,
     addError: errors.addMessage,
     addWarning: warnings.addMessage,
-  };
+  });
+  const rows = records.map(parseRow).filter(Boolean);
   return {
-    rows: records.map(record => parseRow(record, context)).filter(Boolean),
+    rows,
     errors: errors.listMessages(),
     warnings: warnings.listMessages(),
-    questions,
+    questions: readers.listQuestions(),
   };
 }
 

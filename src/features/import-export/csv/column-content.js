@@ -4,10 +4,8 @@ import { parseBarcode } from './barcode-value.js';
 import { isNumeric } from './cell-text.js';
 import { listReadings } from './column-parser.js';
 import { DATE_FORMAT } from './date-format.js';
-import { NATIVE_HEADERS } from './native-format.js';
+import { BASIC_FIELD_NAMES } from './native-format.js';
 import { QUANTITY_FORMAT } from './quantity-format.js';
-
-const BASIC_FIELD_NAMES = Object.keys(NATIVE_HEADERS).slice(0, 8);
 
 // The reference designators of a bill of materials, such as "C1, C2".
 const DESIGNATOR_LIST_PATTERN =

@@ -33,9 +33,9 @@ function removeTrailingBlankRows(text, newline) {
 
 /** A list that was copied from a chat can be wrapped in Markdown fences. */
 function hasContent(cells) {
-  return (
-    cells.some(hasText) && !(cells.length === 1 && cells[0].startsWith('```'))
-  );
+  return cells.length === 1
+    ? hasText(cells[0]) && !cells[0].startsWith('```')
+    : cells.some(hasText);
 }
 
 function parseRecords(text, { delimiter, newline }) {

@@ -101,7 +101,7 @@ function parseDate(text, dateOrder) {
     : parseNumericDate(numbers, dateOrder);
 }
 
-/** A value format for `parseColumn`. Values are 'YYYY-MM-DD' strings. */
+/** A value format for `createColumnParser`. Values are 'YYYY-MM-DD' strings. */
 export const DATE_FORMAT = {
   kind: 'date',
   conventions: ['month-first', 'day-first'],

@@ -1,18 +1,26 @@
 import mapValues from 'lodash/mapValues.js';
+import { MAX_COLUMN_COUNT } from '../import-file.js';
 import { getCellText } from './cell-text.js';
 import { listColumns } from './column-mapping.js';
-import { parseColumn } from './column-parser.js';
+import { createColumnParser } from './column-parser.js';
 import { createCustomFieldReader } from './custom-fields.js';
 import { DATE_FORMAT } from './date-format.js';
 import { isDescriptionColumn } from './header-matching.js';
-import { NATIVE_HEADERS } from './native-format.js';
+import { BASIC_FIELD_NAMES, NATIVE_HEADERS } from './native-format.js';
 import { QUANTITY_FORMAT } from './quantity-format.js';
+
+// The index of a field without a column. A row with text this far right is skipped.
+const UNMAPPED_INDEX = MAX_COLUMN_COUNT;
 
 const PARSED_FIELDS = {
   quantity: { format: QUANTITY_FORMAT, label: 'Quantity', blankValue: 1 },
   minQuantity: { format: QUANTITY_FORMAT, label: 'Minimum', blankValue: null },
   expiresOn: { format: DATE_FORMAT, label: 'Expiry', blankValue: null },
 };
+
+function getColumnIndex(mapping, fieldName) {
+  return listColumns(mapping, fieldName)[0]?.index ?? UNMAPPED_INDEX;
+}
 
 function createTextReader(columns, separator = ' ') {
   if (columns.length === 0) {
@@ -39,45 +47,36 @@ function createNameReader(mapping) {
     : readName;
 }
 
-function createParsedField(field, column, { records, delimiter, answers }) {
-  if (!column) {
-    const blankResult = { value: field.blankValue };
-    return { readResult: () => blankResult };
-  }
-  const { index } = column;
-  const { resultsByCell, question } = parseColumn(
-    field,
-    records.map(({ cells }) => cells[index]),
-    { delimiter, answer: answers[index] },
-  );
-  return {
-    readResult: cells => resultsByCell.get(cells[index]),
-    question: question && { ...question, column },
-  };
-}
-
 /**
- * Returns `{ readers, questions }`. Each reader takes a row's cells and returns
- * text or null; those of PARSED_FIELDS return `{ value, error?, warning? }`.
- *
- * @param context `{ records, delimiter, answers }`
+ * Returns the column `indexes` by field name, a reader of a row's cells for each
+ * field that can have several columns, and a parser of one cell for each of
+ * PARSED_FIELDS. `listQuestions` covers the cells that were parsed.
  */
-export function createFieldReaders(mapping, context) {
-  const parsedFields = mapValues(PARSED_FIELDS, (field, fieldName) =>
-    createParsedField(field, listColumns(mapping, fieldName)[0], context),
+export function createFieldReaders(mapping, { records, delimiter, answers }) {
+  const indexes = mapValues(NATIVE_HEADERS, (header, fieldName) =>
+    getColumnIndex(mapping, fieldName),
   );
+  const parsers = mapValues(PARSED_FIELDS, (field, fieldName) => {
+    const index = indexes[fieldName];
+    return createColumnParser(field, {
+      column: mapping.columns[index],
+      listCells: () => records.map(({ cells }) => cells[index]),
+      delimiter,
+      answer: answers[index],
+    });
+  });
   return {
-    readers: {
-      ...mapValues(NATIVE_HEADERS, (header, fieldName) =>
-        createTextReader(listColumns(mapping, fieldName)),
-      ),
-      ...mapValues(parsedFields, 'readResult'),
-      name: createNameReader(mapping),
-      notes: createTextReader(listColumns(mapping, 'notes'), '\n'),
-      customFields: createCustomFieldReader(mapping),
-    },
-    questions: Object.values(parsedFields).flatMap(
-      ({ question }) => question ?? [],
+    indexes,
+    hasDetails: mapping.columns.some(
+      ({ fieldName }) => fieldName && !BASIC_FIELD_NAMES.includes(fieldName),
     ),
+    readName: createNameReader(mapping),
+    readNotes: createTextReader(listColumns(mapping, 'notes'), '\n'),
+    readCustomFields: createCustomFieldReader(mapping),
+    parseQuantity: parsers.quantity.parseCell,
+    parseMinQuantity: parsers.minQuantity.parseCell,
+    parseExpiry: parsers.expiresOn.parseCell,
+    listQuestions: () =>
+      Object.values(parsers).flatMap(parser => parser.getQuestion() ?? []),
   };
 }

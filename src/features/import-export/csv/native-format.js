@@ -20,6 +20,9 @@ export const NATIVE_HEADERS = {
   organizerId: 'organizer_id',
 };
 
+/** The fields of the eight columns that an export starts with. */
+export const BASIC_FIELD_NAMES = Object.keys(NATIVE_HEADERS).slice(0, 8);
+
 /** CSV has no types, so the header of a custom field holds the type of its values. */
 export const CUSTOM_HEADER_PREFIXES = { string: 'field:', number: 'number:' };
 

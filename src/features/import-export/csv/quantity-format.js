@@ -1,5 +1,7 @@
 import { MAX_QUANTITY } from '#domain/schemas';
 
+// Covers nearly every cell, and stays below MAX_QUANTITY.
+const PLAIN_QUANTITY_PATTERN = /^\d{1,6}$/;
 const QUANTITY_PATTERN =
   /^(~|≈|[<>]=?|about|around|approx\.?|ca\.?)?\s*[x×+']?\s*(\d(?:[\d.,'’ ]*\d)?)\.?\s*(\+|\?|ish)?\s*([^\d.,/%$€£+-][^\d]*)?$/;
 const PIECE_UNIT_PATTERN =
@@ -39,6 +41,9 @@ function expandExponent(text) {
 }
 
 function parseQuantity(text, decimalMark) {
+  if (PLAIN_QUANTITY_PATTERN.test(text)) {
+    return { value: Number(text) };
+  }
   const plainText = expandExponent(text.normalize('NFKC').toLowerCase());
   const [, prefix, digits = '', suffix, unit] =
     QUANTITY_PATTERN.exec(plainText) ?? [];
@@ -61,7 +66,7 @@ function parseQuantity(text, decimalMark) {
   return { value };
 }
 
-/** A value format for `parseColumn`. Its conventions are the decimal marks. */
+/** A value format for `createColumnParser`. Its conventions are the decimal marks. */
 export const QUANTITY_FORMAT = {
   kind: 'quantity',
   conventions: ['.', ','],

@@ -1,12 +1,11 @@
-import { quoteValue } from '../text-limits.js';
-import { isRoundedBarcode, parseBarcode } from './barcode-value.js';
-import { hasText, isPlaceholder } from './cell-text.js';
+import { getCellText, hasText } from './cell-text.js';
+import { checkBarcode, readDetails } from './row-details.js';
 import { applyTextLimits } from './row-limits.js';
 
 const TOTAL_PATTERN =
   /^((sub|grand|order)[ -]?)?totals?( (cost|price|value|amount|items|parts|qty|quantity))?( \(\S{1,3}\))?:?$/i;
 const COMMENT_PATTERN = /^# \D/;
-const OTHER_BARCODE_FIELD = 'Other barcode';
+const NO_CUSTOM_FIELDS = Object.freeze({});
 
 function findStructureError(record, columnCount) {
   const { cells, lineNumber, lineCount, hasQuoteError } = record;
@@ -36,92 +35,60 @@ function findNameError(name, itemId) {
     : undefined;
 }
 
-/** Returns the columns that an export adds to a location, or null without them. */
-function readPosition(readers, cells) {
-  const address = readers.drawerAddress(cells);
-  return (
-    address && {
-      address,
-      storedLabel: readers.storedLabel(cells),
-      organizerId: readers.organizerId(cells),
-      rowSpan: Number(readers.rowSpan(cells)),
-      colSpan: Number(readers.colSpan(cells)),
-      rowCount: Number(readers.rowCount(cells)),
-      colCount: Number(readers.colCount(cells)),
-    }
-  );
-}
-
-/** Sets the barcode of `row` from `text`. Returns the error that skips the row, if any. */
-function applyBarcode(row, text, addWarning) {
-  row.barcode = parseBarcode(text);
-  if (row.barcode || isPlaceholder(text)) {
-    return undefined;
-  }
-  if (!isRoundedBarcode(text)) {
-    row.customFields[OTHER_BARCODE_FIELD] ??= text;
-    addWarning(
-      row,
-      `${quoteValue(text)} is not a valid barcode. It is kept in the custom field “${OTHER_BARCODE_FIELD}”.`,
-    );
-    return undefined;
-  }
-  const cause = `Barcode ${quoteValue(text)} was rounded by a spreadsheet`;
-  if (row.itemId) {
-    addWarning(row, `${cause} and is left out.`);
-    return undefined;
-  }
-  // Without an id, the lost digits are part of the item's identity.
-  return `${cause}. Format that column as a whole number and save again, or don’t import it.`;
-}
-
 /**
- * Returns the row, or null after reporting why the record is skipped.
+ * Returns a function from a record to its row, or to null after reporting why
+ * the record is skipped.
  *
- * @param context `{ readers, columnCount, addError, addWarning }`
+ * @param readers The result of `createFieldReaders`.
  */
-export function parseRow(
-  record,
-  { readers, columnCount, addError, addWarning },
+export function createRowParser(
+  readers,
+  { columnCount, addError, addWarning },
 ) {
-  const { cells, lineNumber } = record;
-  const name = readers.name(cells);
-  const itemId = readers.itemId(cells);
-  const quantity = readers.quantity(cells);
-  const minQuantity = readers.minQuantity(cells);
-  const expiresOn = readers.expiresOn(cells);
-  const barcodeText = readers.barcode(cells);
-  const row = {
-    lineNumber,
-    name,
-    brand: readers.brand(cells),
-    categoryName: readers.categoryName(cells),
-    organizerName: readers.organizerName(cells),
-    drawerLabel: readers.drawerLabel(cells),
-    quantity: quantity.value,
-    minQuantity: minQuantity.value,
-    expiresOn: expiresOn.value,
-    itemId: itemId && !isPlaceholder(itemId) ? itemId : null,
-    position: readPosition(readers, cells),
-    barcode: null,
-    notes: readers.notes(cells),
-    customFields: readers.customFields(cells),
+  const { indexes, hasDetails, readName } = readers;
+  const { parseQuantity, parseMinQuantity, parseExpiry } = readers;
+
+  return function parseRow(record) {
+    const { cells, lineNumber } = record;
+    const name = readName(cells);
+    const quantity = parseQuantity(cells[indexes.quantity]);
+    const minQuantity = parseMinQuantity(cells[indexes.minQuantity]);
+    const expiresOn = parseExpiry(cells[indexes.expiresOn]);
+    const row = {
+      lineNumber,
+      name,
+      brand: getCellText(cells[indexes.brand]),
+      categoryName: getCellText(cells[indexes.categoryName]),
+      organizerName: getCellText(cells[indexes.organizerName]),
+      drawerLabel: getCellText(cells[indexes.drawerLabel]),
+      quantity: quantity.value,
+      minQuantity: minQuantity.value,
+      expiresOn: expiresOn.value,
+      itemId: null,
+      position: null,
+      barcode: null,
+      notes: null,
+      customFields: NO_CUSTOM_FIELDS,
+    };
+    if (hasDetails) {
+      readDetails(row, cells, readers);
+    }
+    const error =
+      findStructureError(record, columnCount) ??
+      findNameError(name, row.itemId) ??
+      quantity.error ??
+      minQuantity.error ??
+      expiresOn.error ??
+      (row.barcode && checkBarcode(row, addWarning));
+    if (error) {
+      addError(row, error);
+      return null;
+    }
+    const warning = quantity.warning ?? minQuantity.warning;
+    if (warning) {
+      addWarning(row, warning);
+    }
+    applyTextLimits(row, addWarning);
+    return row;
   };
-  const error =
-    findStructureError(record, columnCount) ??
-    findNameError(name, itemId) ??
-    quantity.error ??
-    minQuantity.error ??
-    expiresOn.error ??
-    (barcodeText && applyBarcode(row, barcodeText, addWarning));
-  if (error) {
-    addError(row, error);
-    return null;
-  }
-  const warning = quantity.warning ?? minQuantity.warning;
-  if (warning) {
-    addWarning(row, warning);
-  }
-  applyTextLimits(row, addWarning);
-  return row;
 }

@@ -30,7 +30,10 @@ function listSteps({ newOrganizers, categoryWrites, items }) {
     ...createSteps('organizers', newOrganizers),
     ...createSteps('drawers', newOrganizers.flatMap(listTombstoneEntries)),
     ...createSteps('categories', categoryWrites),
-    ...createSteps('items', items.new.concat(items.updated)),
+    ...createSteps(
+      'items',
+      items.newGroups.map(items.getNewItem).concat(items.updated),
+    ),
   ];
 }
 

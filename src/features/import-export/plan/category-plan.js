@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { MAX_CATEGORY_NAME_LENGTH } from '#domain/schemas';
 import { normalizeName } from '#domain/text';
 import { truncateMiddle } from '../text-limits.js';
-import { memoizeText } from './memoize-text.js';
+import { memoizeText } from '../memoize-text.js';
 
 const DEFAULT_APPEARANCE = { color: '#8D99A6', icon: 'tag' };
 

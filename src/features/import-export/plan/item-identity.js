@@ -20,8 +20,13 @@ export function getNameKey(item) {
   return getTextKey(getFullName(item));
 }
 
+/** Has a separator at both ends, so that it can join a name key and a code key. */
+export function getBrandKey({ brand }) {
+  return brand ? `\0${getTextKey(brand)}\0` : '\0\0';
+}
+
 export function getProductKey(item) {
-  return getTextKey(`${getFullName(item)}\0${item.brand ?? ''}\0`);
+  return getNameKey(item) + getBrandKey(item);
 }
 
 export function getPartNumberKey({ customFields }) {

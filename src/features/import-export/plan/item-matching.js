@@ -2,14 +2,13 @@ import partition from 'lodash/partition.js';
 import { validate as isUuid } from 'uuid';
 import { findPlacement } from '../../../store/selectors.js';
 import { deriveRecordId } from './destination.js';
+import { sumGroupStock } from './group-stock.js';
 import {
   getCodeKey,
   getNameKey,
   getPartNumberKey,
   getProductKey,
 } from './item-identity.js';
-
-const ANY_CODE = '*';
 
 /** `occupiedGroups` have a derived id that a record, perhaps a deleted one, uses. */
 function matchByIds(groups, { ownerId, items, hasRecord }) {
@@ -23,7 +22,7 @@ function matchByIds(groups, { ownerId, items, hasRecord }) {
       occupiedGroups.add(group);
     }
     if (itemsById.has(id)) {
-      matches.set(group, itemsById.get(id));
+      matches.set(group, { item: itemsById.get(id), isIdMatch: true });
       itemsById.delete(id);
     }
   }
@@ -35,62 +34,75 @@ function matchByIds(groups, { ownerId, items, hasRecord }) {
  * another name is a rename only if the user says so, or most other names agree.
  */
 function findIdConflict(matches, shouldTrustIds) {
-  const groups = [...matches.keys()].filter(
-    group =>
-      group.row.name !== matches.get(group).name &&
-      !isUuid(group.row.itemId) &&
-      getNameKey(group.row) !== getNameKey(matches.get(group)),
-  );
+  const groups = [...matches.keys()].filter(group => {
+    const { row } = group;
+    const { item } = matches.get(group);
+    return (
+      row.name !== item.name &&
+      !isUuid(row.itemId) &&
+      getNameKey(row) !== getNameKey(item)
+    );
+  });
   if (groups.length === 0) {
     return null;
   }
   return {
     groups,
-    oldName: matches.get(groups[0]).name,
+    oldName: matches.get(groups[0]).item.name,
     newName: groups[0].row.name,
     shouldTrustIds: shouldTrustIds ?? groups.length * 2 <= matches.size,
   };
 }
 
+/** Lists each item under its product key, and under that key with each of its codes. */
 function indexByIdentity(items) {
   const itemsByKey = new Map();
-  for (const item of items) {
-    const productKey = getProductKey(item);
-    const codes = [ANY_CODE, getCodeKey(item)];
-    if (item.barcode && getPartNumberKey(item)) {
-      codes.push(getPartNumberKey(item));
-    }
-    for (const code of codes) {
-      const key = productKey + code;
-      if (itemsByKey.has(key)) {
-        itemsByKey.get(key).push(item);
-      } else {
-        itemsByKey.set(key, [item]);
-      }
+
+  function addItem(key, item) {
+    const equalItems = itemsByKey.get(key);
+    if (equalItems) {
+      equalItems.push(item);
+    } else {
+      itemsByKey.set(key, [item]);
     }
   }
+
+  items.forEach(item => {
+    const productKey = getProductKey(item);
+    const partNumberKey = getPartNumberKey(item);
+    addItem(productKey, item);
+    if (item.barcode) {
+      addItem(productKey + item.barcode, item);
+    }
+    if (partNumberKey) {
+      addItem(productKey + partNumberKey, item);
+    }
+  });
   return itemsByKey;
 }
 
 /** A code that was added in the app since the last import does not prevent a match. */
-function listCandidates({ row, productKey }, itemsByKey) {
-  const listItems = code => itemsByKey.get(productKey + code) ?? [];
-  const exactMatches = listItems(getCodeKey(row));
-  if (exactMatches.length > 0) {
-    return exactMatches;
+function listCandidates(row, itemsByKey) {
+  const productKey = getProductKey(row);
+  const codeKey = getCodeKey(row);
+  const items = itemsByKey.get(productKey + codeKey) ?? [];
+  if (!codeKey) {
+    return items.length > 1 ? items.filter(item => !getCodeKey(item)) : items;
   }
-  if (getCodeKey(row)) {
-    const partNumberKey = getPartNumberKey(row);
-    return partNumberKey
-      ? listItems(partNumberKey).filter(item => !item.barcode)
-      : [];
+  const partNumberKey = getPartNumberKey(row);
+  if (items.length > 0 || !partNumberKey) {
+    return items;
   }
-  return listItems(ANY_CODE).length === 1 ? listItems(ANY_CODE) : [];
+  const partNumberMatches = itemsByKey.get(productKey + partNumberKey) ?? [];
+  return partNumberMatches.filter(item => !item.barcode);
 }
 
 /** Among equal items, prefers the one that is stored where the row says. */
-function chooseCandidate(candidates, { placements }) {
-  const { drawerId, quantity } = placements[0];
+function chooseCandidate(candidates, group) {
+  if (candidates.length === 1) {
+    return candidates[0];
+  }
+  const [{ drawerId, quantity }] = sumGroupStock(group).placements;
   return (
     candidates.find(
       item => findPlacement(item, drawerId)?.quantity === quantity,
@@ -100,42 +112,39 @@ function chooseCandidate(candidates, { placements }) {
   );
 }
 
-function matchByIdentity(groups, items, idMatches) {
-  const unmatchedGroups = groups.filter(group => !idMatches.has(group));
+/** Adds the groups that have no id match to `matches`. */
+function matchByIdentity(groups, items, matches) {
+  const unmatchedGroups = groups.filter(group => !matches.has(group));
   const itemsByKey = indexByIdentity(unmatchedGroups.length > 0 ? items : []);
-  const claimedItems = new Set(idMatches.values());
-  const matches = new Map();
+  const claimedItems = new Set([...matches.values()].map(({ item }) => item));
+  const isUnclaimed = item => !claimedItems.has(item);
   // Rows with a code choose first, because a row without one accepts any code.
   const orderedGroups = partition(unmatchedGroups, ({ row }) =>
     getCodeKey(row),
   ).flat();
-  for (const group of orderedGroups) {
-    const candidates = listCandidates(group, itemsByKey).filter(
-      item => !claimedItems.has(item),
+  orderedGroups.forEach(group => {
+    const candidates = listCandidates(group.row, itemsByKey).filter(
+      isUnclaimed,
     );
     if (candidates.length > 0) {
       const item = chooseCandidate(candidates, group);
-      matches.set(group, item);
+      matches.set(group, { item, isIdMatch: false });
       claimedItems.add(item);
     }
-  }
-  return matches;
+  });
 }
 
 /**
  * Pairs row groups with stored items: by id first, then by name, brand and code.
- * `idMatches` and `identityMatches` are Maps from group to item.
+ * `matches` is a Map from group to `{ item, isIdMatch }`.
  */
 export function matchItems(allGroups, destination, { shouldTrustIds }) {
   const groups = destination.hasItemRecords ? allGroups : [];
-  const { matches: idMatches, occupiedGroups } = matchByIds(
-    groups,
-    destination,
-  );
-  const idConflict = findIdConflict(idMatches, shouldTrustIds);
+  const { matches, occupiedGroups } = matchByIds(groups, destination);
+  const idConflict = findIdConflict(matches, shouldTrustIds);
   if (idConflict && !idConflict.shouldTrustIds) {
-    idConflict.groups.forEach(group => idMatches.delete(group));
+    idConflict.groups.forEach(group => matches.delete(group));
   }
-  const identityMatches = matchByIdentity(groups, destination.items, idMatches);
-  return { idMatches, identityMatches, occupiedGroups, idConflict };
+  matchByIdentity(groups, destination.items, matches);
+  return { matches, occupiedGroups, idConflict };
 }

@@ -2,53 +2,34 @@
 // `itemId` of a stored item or the `sourceId` of a new one. A placement is
 // `{ drawerId, quantity, oldQuantity? }`, with the quantity after the import.
 
-import omitBy from 'lodash/omitBy.js';
-import union from 'lodash/union.js';
-import { MAX_CUSTOM_FIELD_COUNT } from '#domain/schemas';
+import { sumGroupStock } from './group-stock.js';
 import { isPlacementChanged, planPlacements } from './placement-plan.js';
 
 const DETAIL_FIELD_NAMES = ['barcode', 'minQuantity', 'expiresOn', 'notes'];
 const ALL_FIELD_NAMES = ['name', 'brand', ...DETAIL_FIELD_NAMES];
 
-/** At the limit, the stored fields stay and the row's additional ones are dropped. */
-function limitCustomFields(row, storedNames, { addWarning }) {
-  const { customFields } = row;
-  const rowNames = Object.keys(customFields);
-  if (storedNames.length + rowNames.length <= MAX_CUSTOM_FIELD_COUNT) {
-    return customFields;
-  }
-  const droppedNames = union(storedNames, rowNames).slice(
-    MAX_CUSTOM_FIELD_COUNT,
-  );
-  if (droppedNames.length > 0) {
-    addWarning(
-      row,
-      `An item holds ${MAX_CUSTOM_FIELD_COUNT} custom fields. The others are left out.`,
-    );
-  }
-  return omitBy(customFields, (value, name) => droppedNames.includes(name));
-}
-
-/** @param context `{ getCategoryId, addWarning }` */
+/** @param context `{ getCategoryId }` */
 export function planNewItem(group, sourceId, context) {
-  const { row, lineNumbers, placements } = group;
+  const { row } = group;
+  const { lineNumbers, placements } = sumGroupStock(group);
+  const fields = {
+    name: row.name,
+    brand: row.brand,
+    categoryId: row.categoryName && context.getCategoryId(row.categoryName),
+    barcode: row.barcode,
+    minQuantity: row.minQuantity,
+    expiresOn: row.expiresOn,
+    notes: row.notes,
+    customFields: row.customFields,
+    productSource: row.productSource,
+  };
   return {
     status: 'new',
     name: row.name,
     sourceId,
     lineNumbers,
     placements,
-    fields: {
-      name: row.name,
-      brand: row.brand,
-      categoryId: row.categoryName && context.getCategoryId(row.categoryName),
-      barcode: row.barcode,
-      minQuantity: row.minQuantity,
-      expiresOn: row.expiresOn,
-      notes: row.notes,
-      customFields: limitCustomFields(row, [], context),
-      productSource: row.productSource,
-    },
+    fields,
   };
 }
 
@@ -66,9 +47,9 @@ function getChangedFields(row, { item, isIdMatch }, context) {
       fields.categoryId = categoryId;
     }
   }
-  const changedEntries = Object.entries(
-    limitCustomFields(row, Object.keys(item.customFields), context),
-  ).filter(([name, value]) => value !== item.customFields[name]);
+  const changedEntries = Object.entries(row.customFields).filter(
+    ([name, value]) => value !== item.customFields[name],
+  );
   if (changedEntries.length > 0) {
     fields.customFields = Object.fromEntries(changedEntries);
   }
@@ -82,14 +63,15 @@ function getChangedFields(row, { item, isIdMatch }, context) {
 export function planStoredItem(group, match, context) {
   const { item } = match;
   const fields = getChangedFields(group.row, match, context);
-  const placements = planPlacements(group, item, context);
+  const stock = sumGroupStock(group);
+  const placements = planPlacements(group.row, stock, item, context);
   const isChanged =
     Object.keys(fields).length > 0 || placements.some(isPlacementChanged);
   return {
     status: isChanged ? 'updated' : 'unchanged',
     name: item.name,
     itemId: item.id,
-    lineNumbers: group.lineNumbers,
+    lineNumbers: stock.lineNumbers,
     placements,
     fields,
   };

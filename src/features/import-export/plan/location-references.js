@@ -7,7 +7,7 @@ import {
 } from '#domain/schemas';
 import { isPlaceholder } from '../csv/cell-text.js';
 import { truncateMiddle } from '../text-limits.js';
-import { memoizeText } from './memoize-text.js';
+import { memoizeText } from '../memoize-text.js';
 import { getLocationKey, parseDrawerAddress } from './location-keys.js';
 
 function describeName(text) {
@@ -24,7 +24,7 @@ function describeLabel(text) {
   };
 }
 
-function hasLocation({ organizerName, drawerLabel }) {
+function hasLocation(organizerName, drawerLabel) {
   if (organizerName !== null && drawerLabel !== null) {
     return true;
   }
@@ -46,38 +46,38 @@ export function collectReferences({ rows, organizers = [] }, defaultOrganizer) {
   function getOrganizerReference(text, sourceId = null) {
     const { name, nameKey } = getNameFields(text);
     const key = sourceId ? `${nameKey} ${sourceId}` : nameKey;
-    if (!organizersByKey.has(key)) {
-      organizersByKey.set(key, {
-        name,
-        nameKey,
-        sourceId,
-        drawerReferences: new Map(),
-      });
+    let reference = organizersByKey.get(key);
+    if (!reference) {
+      reference = { name, nameKey, sourceId, drawerReferences: new Map() };
+      organizersByKey.set(key, reference);
     }
-    return organizersByKey.get(key);
+    return reference;
+  }
+
+  function createDrawerReference({ drawerLabel, position }) {
+    const { label, labelKey, labelCell } = getLabelFields(drawerLabel);
+    const positionCell = position && parseDrawerAddress(position.address);
+    return { label, labelKey, labelCell, position, positionCell };
   }
 
   function getDrawerReference(row) {
     const { organizerName, drawerLabel, position } = row;
-    if (!hasLocation(row) || !(organizerName || defaultOrganizer)) {
+    if (
+      !hasLocation(organizerName, drawerLabel) ||
+      !(organizerName || defaultOrganizer)
+    ) {
       return null;
     }
     const { drawerReferences } = organizerName
       ? getOrganizerReference(organizerName, position?.organizerId)
       : getOrganizerReference(defaultOrganizer.name, defaultOrganizer.id);
     const key = position ? `${position.address} ${drawerLabel}` : drawerLabel;
-    if (!drawerReferences.has(key)) {
-      const { label, labelKey, labelCell } = getLabelFields(drawerLabel);
-      const positionCell = position && parseDrawerAddress(position.address);
-      drawerReferences.set(key, {
-        label,
-        labelKey,
-        labelCell,
-        position,
-        positionCell,
-      });
+    let reference = drawerReferences.get(key);
+    if (!reference) {
+      reference = createDrawerReference(row);
+      drawerReferences.set(key, reference);
     }
-    return drawerReferences.get(key);
+    return reference;
   }
 
   for (const { id, name, ...layout } of organizers) {

@@ -24,8 +24,8 @@ function locateTotal(quantity, item, quantityMode) {
  * Stock that a count finds in a new drawer is taken from Unsorted, where an
  * earlier import may have left it. Stock in other drawers is never removed.
  */
-function reconcileCount(group, item, { addWarning }) {
-  const { placements, row } = group;
+function reconcileCount(row, stock, item, { addWarning }) {
+  const { placements } = stock;
   const newPlacements = placements.filter(
     ({ drawerId }) => !findPlacement(item, drawerId),
   );
@@ -33,7 +33,7 @@ function reconcileCount(group, item, { addWarning }) {
     return placements;
   }
   const unlistedQuantity = sumBy(item.placements, ({ drawerId, quantity }) =>
-    drawerId === null || findPlacement(group, drawerId) ? 0 : quantity,
+    drawerId === null || findPlacement(stock, drawerId) ? 0 : quantity,
   );
   if (unlistedQuantity > 0) {
     addWarning(
@@ -42,7 +42,7 @@ function reconcileCount(group, item, { addWarning }) {
     );
   }
   const unsortedQuantity = getUnsortedQuantity(item);
-  if (unsortedQuantity === 0 || findPlacement(group, null)) {
+  if (unsortedQuantity === 0 || findPlacement(stock, null)) {
     return placements;
   }
   const quantity = Math.max(
@@ -52,19 +52,19 @@ function reconcileCount(group, item, { addWarning }) {
   return [...placements, { drawerId: null, quantity }];
 }
 
-function listFilePlacements(group, item, context) {
+function listFilePlacements(row, stock, item, context) {
   const { quantityMode } = context;
-  if (!group.hasLocation) {
-    return [locateTotal(group.placements[0].quantity, item, quantityMode)];
+  if (!stock.hasLocation) {
+    return [locateTotal(stock.placements[0].quantity, item, quantityMode)];
   }
   return quantityMode === 'add'
-    ? group.placements
-    : reconcileCount(group, item, context);
+    ? stock.placements
+    : reconcileCount(row, stock, item, context);
 }
 
-/** Returns `{ drawerId, oldQuantity, quantity }` for each placement that `group` affects. */
-export function planPlacements(group, item, context) {
-  return listFilePlacements(group, item, context).map(
+/** Returns `{ drawerId, oldQuantity, quantity }` for each placement that `stock` affects. */
+export function planPlacements(row, stock, item, context) {
+  return listFilePlacements(row, stock, item, context).map(
     ({ drawerId, quantity }) => {
       // An empty Unsorted placement is hidden, which is not the same as missing.
       const oldQuantity =

@@ -1,6 +1,11 @@
 import { validate as isUuid } from 'uuid';
 import { quoteValue } from '../text-limits.js';
-import { getCodeKey, getProductKey } from './item-identity.js';
+import {
+  getBrandKey,
+  getCodeKey,
+  getNameKey,
+  getProductKey,
+} from './item-identity.js';
 
 const MERGED_FIELD_LABELS = {
   name: 'name',
@@ -47,20 +52,23 @@ function mergeRows(base, row) {
   return { mergedRow, droppedValues };
 }
 
-function addRow(group, row, { drawerId, isUnspecified }, addWarning) {
-  const placement = group.placements.find(other => other.drawerId === drawerId);
-  if (placement) {
-    placement.quantity += row.quantity;
-  } else {
-    group.placements.push({ drawerId, quantity: row.quantity });
+/** The first item of a name is keyed by that name alone, because most names occur once. */
+function getIdentityKey(row, groupsByIdentity) {
+  const nameKey = getNameKey(row);
+  const firstRow = groupsByIdentity.get(nameKey)?.row;
+  if (!firstRow) {
+    return nameKey;
   }
-  // The placements of one JSON item share its number.
-  if (group.lineNumbers.at(-1) !== row.lineNumber) {
-    group.lineNumbers.push(row.lineNumber);
-  }
+  const suffix = getBrandKey(row) + getCodeKey(row);
+  const isFirstItem = suffix === getBrandKey(firstRow) + getCodeKey(firstRow);
+  return isFirstItem ? nameKey : nameKey + suffix;
+}
+
+function addRow(group, row, location, addWarning) {
   const { mergedRow, droppedValues } = mergeRows(group.row, row);
   group.row = mergedRow;
-  group.hasLocation ||= !isUnspecified;
+  group.laterRows ??= [];
+  group.laterRows.push({ row, location });
   if (droppedValues.length > 0) {
     addWarning(
       row,
@@ -70,40 +78,40 @@ function addRow(group, row, { drawerId, isUnspecified }, addWarning) {
 }
 
 /**
- * Combines the rows of each item into `{ row, productKey, lineNumbers, placements,
- * hasLocation }`. Rows whose location has an error are left out.
+ * Combines the rows of each item into `{ row, location, laterRows }`.
+ * `row` is the first row, with its blanks filled from `laterRows`, which is null
+ * or a list of `{ row, location }`. Rows whose location has an error are left out.
  */
 export function groupRows(rows, rowLocations, addWarning) {
-  const groupsByKey = new Map();
+  const groups = [];
+  const groupsById = new Map();
+  const groupsByIdentity = new Map();
 
-  function groupRow(row, location) {
-    const productKey = getProductKey(row);
-    const key = row.itemId ?? productKey + getCodeKey(row);
+  function groupRow(row, index) {
+    const location = rowLocations[index];
+    if (location.error) {
+      return;
+    }
+    const { itemId } = row;
+    const groupsByKey = itemId ? groupsById : groupsByIdentity;
+    const key = itemId ?? getIdentityKey(row, groupsByIdentity);
     const group = groupsByKey.get(key);
     if (!group) {
-      groupsByKey.set(key, {
-        row,
-        productKey,
-        lineNumbers: [row.lineNumber],
-        placements: [{ drawerId: location.drawerId, quantity: row.quantity }],
-        hasLocation: !location.isUnspecified,
-      });
+      const newGroup = { row, location, laterRows: null };
+      groupsByKey.set(key, newGroup);
+      groups.push(newGroup);
     } else if (
-      !row.itemId ||
-      isUuid(row.itemId) ||
-      group.productKey === productKey
+      !itemId ||
+      isUuid(itemId) ||
+      getProductKey(group.row) === getProductKey(row)
     ) {
       addRow(group, row, location, addWarning);
     } else {
       // A typed id that repeats under another name identifies nothing.
-      groupRow({ ...row, itemId: null }, location);
+      groupRow({ ...row, itemId: null }, index);
     }
   }
 
-  rows.forEach((row, index) => {
-    if (!rowLocations[index].error) {
-      groupRow(row, rowLocations[index]);
-    }
-  });
-  return [...groupsByKey.values()];
+  rows.forEach(groupRow);
+  return groups;
 }

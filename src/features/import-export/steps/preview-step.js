@@ -18,29 +18,32 @@ function createPreview(source, destination, choices) {
     ...choices,
     defaultOrganizer,
   });
-  const combinedItems = Object.values(plan.items)
-    .flat()
-    .filter(item => item.lineNumbers.length > 1);
+  const { newGroups, getNewItem, updated, unchanged, combined } = plan.items;
   return {
     plan,
     drawersById: indexDrawers(
       destination.organizers.concat(plan.newOrganizers),
     ),
     sections: [
-      { label: 'New', entries: plan.items.new, color: 'success' },
-      { label: 'Updated', entries: plan.items.updated, color: 'primary' },
-      { label: 'Unchanged', entries: plan.items.unchanged },
+      {
+        label: 'New',
+        entries: newGroups,
+        getItem: getNewItem,
+        color: 'success',
+      },
+      { label: 'Updated', entries: updated, color: 'primary' },
+      { label: 'Unchanged', entries: unchanged },
       { label: 'Skipped', entries: plan.errors, color: 'warning' },
     ],
     secondarySections: [
-      { label: 'Combined', icon: 'call-merge', entries: combinedItems },
+      { label: 'Combined', icon: 'call-merge', entries: combined },
       createWarningSection(plan.warnings),
     ],
   };
 }
 
 function PreviewFooter({ plan, onConfirm, onCancel }) {
-  const itemCount = plan.items.new.length + plan.items.updated.length;
+  const itemCount = plan.items.newGroups.length + plan.items.updated.length;
   if (countWrites(plan) > 0) {
     const label =
       itemCount > 0 ? `Import ${formatCount(itemCount, 'item')}` : 'Import';
