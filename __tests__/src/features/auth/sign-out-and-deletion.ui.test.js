@@ -1,19 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveRoutes } from '../../../../src/navigation/route-persistence.js';
-import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
 import { createSession } from '../../../../src/store/session.js';
 import { pressButtons } from '../../../../test/buttons.js';
 import { updateItem } from '../../../../test/device-edits.js';
 import { createInventory } from '../../../../test/factories.js';
 import {
-  createFakeAuth,
-  storeSignedInUser,
-  TEST_ACCOUNT,
-} from '../../../../test/fake-auth.js';
+  CODE,
+  createFakeAccountActions,
+} from '../../../../test/fake-account-actions.js';
+import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
 import { launchApp, renderApp } from '../../../../test/render-app.js';
-
-const CODE = '123456';
 
 let actions;
 let server;
@@ -22,19 +19,7 @@ let unmount;
 let user;
 
 beforeEach(() => {
-  actions = {
-    initializeAccount: jest.fn(() => ({ isSecondFactorRequired: false })),
-    sendCode: jest.fn(() => ({
-      maskedEmail: 'r•••@example.com',
-      resendDelayMs: 30_000,
-    })),
-    verifyCode: jest.fn(({ code }) =>
-      code === CODE
-        ? { customToken: 'custom-token' }
-        : { failure: 'incorrect', remainingAttemptCount: 4 },
-    ),
-    deleteAccount: jest.fn(),
-  };
+  actions = createFakeAccountActions();
 });
 
 function handleAccountsCall(data) {
@@ -74,82 +59,6 @@ function findSignInScreen() {
   return screen.findByRole('button', { name: 'Create an account' });
 }
 
-describe('two-factor setup', () => {
-  async function requestCode() {
-    await openAccountRow('Two-factor sign-in');
-    await pressButtons(user, 'Turn on');
-  }
-
-  test('accepts a code pasted with spaces', async () => {
-    await requestCode();
-
-    await enterCode(' 123 456 ');
-
-    expect(
-      await screen.findByText('Two-factor sign-in is on'),
-    ).toBeOnTheScreen();
-    expect(services.auth.signInWithToken).toHaveBeenCalledWith('custom-token');
-  });
-
-  test('shows the remaining attempts after an incorrect code', async () => {
-    await requestCode();
-
-    await enterCode('000000');
-
-    expect(await screen.findByText(/4 tries left/)).toBeOnTheScreen();
-  });
-
-  test('offers no resend during the resend delay', async () => {
-    await requestCode();
-
-    await screen.findByText(/send a new code in \d+ s/);
-    expect(screen.queryByText('Send a new code')).not.toBeOnTheScreen();
-  });
-
-  test('resends after the resend delay', async () => {
-    actions.sendCode.mockReturnValueOnce({
-      maskedEmail: 'r•••@example.com',
-      resendDelayMs: 0,
-    });
-    await requestCode();
-
-    await pressButtons(user, 'Send a new code');
-
-    await screen.findByText(/send a new code in \d+ s/);
-    expect(actions.sendCode.mock.calls).toMatchObject([
-      [{ isResend: false }],
-      [{ isResend: true }],
-    ]);
-  });
-
-  test('retries a failed delivery', async () => {
-    actions.sendCode.mockRejectedValueOnce(createNetworkError());
-    await requestCode();
-
-    await pressButtons(user, 'Try again');
-
-    expect(
-      await screen.findByText(/^We sent a six-digit code/),
-    ).toBeOnTheScreen();
-  });
-
-  test('takes a code to turn off', async () => {
-    await openAccountRow('Two-factor sign-in', {
-      profile: { twoFactorEnabled: true },
-    });
-    await pressButtons(user, 'Turn off');
-
-    await enterCode(CODE);
-
-    expect(
-      await screen.findByText('Two-factor sign-in is off'),
-    ).toBeOnTheScreen();
-    expect(actions.verifyCode.mock.lastCall).toMatchObject([
-      { purpose: 'disable' },
-    ]);
-  });
-});
-
 test('a revoked sign-in keeps queued edits and syncs them after the password', async () => {
   await renderRoute('Account', { prepareSession: queueOfflineEdit });
   await act(() => services.auth.simulate.revokeSignIn());
@@ -164,47 +73,6 @@ test('a revoked sign-in keeps queued edits and syncs them after the password', a
     ),
   );
   expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
-});
-
-test('repeats the invitation claim that was denied before the code', async () => {
-  const sharing = jest.fn().mockRejectedValue(new Error('permission-denied'));
-  await renderRoute(null, {
-    functions: { accounts: handleAccountsCall, sharing },
-    prepareSession: session =>
-      writeStoredSignIn(session.services, {
-        user: TEST_ACCOUNT,
-        isSecondFactorRequired: true,
-      }),
-  });
-  await screen.findByText(/^We sent a six-digit code/);
-  sharing.mockClear();
-
-  await enterCode(CODE);
-
-  await waitFor(() =>
-    expect(sharing).toHaveBeenCalledWith({ action: 'claimInvitations' }),
-  );
-});
-
-test('the verification card closes on return from opening the link', async () => {
-  const account = { ...TEST_ACCOUNT, isEmailVerified: false };
-  const auth = createFakeAuth({
-    accounts: [account],
-    signedInUserId: account.id,
-  });
-  await renderRoute(null, {
-    services: { auth },
-    prepareSession: session => storeSignedInUser(session.services, account),
-  });
-  await pressButtons(user, 'Send link');
-  await screen.findByText(/^Open the link/);
-
-  auth.simulate.verifyEmail();
-  await act(() => services.simulate.setAppState('active'));
-
-  await waitFor(() =>
-    expect(screen.queryByText('Verify your email')).not.toBeOnTheScreen(),
-  );
 });
 
 describe('sign out', () => {
