@@ -14,10 +14,55 @@ const ES_MODULE_PATH_PATTERNS = [
   'yocto-queue',
 ];
 
+// Like Metro's inline requires, this loads a library's module at its first use.
+const LAZY_IMPORTS = { lazy: { patterns: ['.*'] } };
+
+function createSwcTransform(parser, moduleOptions = {}) {
+  return [
+    '@swc/jest',
+    {
+      jsc: { parser, transform: { react: { runtime: 'automatic' } } },
+      module: moduleOptions,
+    },
+  ];
+}
+
+const JAVASCRIPT = { syntax: 'ecmascript', jsx: true };
+const TYPESCRIPT = { syntax: 'typescript' };
+const FLOW = {
+  syntax: 'flow',
+  jsx: true,
+  all: true,
+  components: true,
+  enums: true,
+};
+
+// With an empty cache, Babel takes minutes for what SWC transforms in seconds,
+// so it gets only the paths that need it.
+const BABEL_PATH_PATTERNS = [
+  // These directories contain worklets, which need the Babel plugin.
+  '/src/(canvas|components/photos)/',
+  '(?<!functions)/src/common/',
+  // Tests call jest.spyOn on these modules, and SWC's exports are not configurable.
+  '/functions/src/create-functions',
+  '/react-native/.*/AppRegistry',
+  // It declares a variable named `module`, which only Babel renames.
+  '/react-native-get-random-values/',
+];
+
+// The first matching pattern applies.
+const TRANSFORMS = {
+  'node_modules/.*\\.tsx?$': createSwcTransform(TYPESCRIPT, LAZY_IMPORTS),
+  [`(${BABEL_PATH_PATTERNS.join('|')}).*\\.js$`]: 'babel-jest',
+  'node_modules/@?react-native.*\\.js$': createSwcTransform(FLOW, LAZY_IMPORTS),
+  'node_modules/.*\\.m?js$': createSwcTransform(JAVASCRIPT, LAZY_IMPORTS),
+  '\\.js$': createSwcTransform(JAVASCRIPT),
+};
+
 const sharedConfig = {
   // Without roots, Jest crawls node_modules at every start.
   roots: ['__tests__', 'dev', 'functions', 'src', 'test'],
-  transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transform: TRANSFORMS,
   transformIgnorePatterns: [
     `node_modules/(?!(.*/node_modules/)?(${ES_MODULE_PATH_PATTERNS.join('|')}))`,
   ],
