@@ -21,15 +21,23 @@ function runJest(args) {
   return runCommand(getPackageCommand('jest'), args);
 }
 
-async function runPlaywright(args) {
+async function preparePreview() {
   await startPreview();
   await buildPreviewBundle();
+}
+
+function runPlaywright(args) {
   return runCommand(getPackageCommand('playwright'), ['test', ...args]);
 }
 
 const SUITES = [
   { name: 'jest', prerequisites: [], run: runJest },
-  { name: 'e2e', prerequisites: [CHROMIUM], run: runPlaywright },
+  {
+    name: 'e2e',
+    prerequisites: [CHROMIUM],
+    prepare: preparePreview,
+    run: runPlaywright,
+  },
 ];
 
 superviseProcesses(async () => {
@@ -45,7 +53,10 @@ superviseProcesses(async () => {
     FIREBASE_CLI,
     ...suites.flatMap(suite => suite.prerequisites),
   ]);
-  await startBackend({ isPersistent: false });
+  await Promise.all([
+    startBackend({ isPersistent: false }),
+    ...suites.map(suite => suite.prepare?.()),
+  ]);
 
   const failedSuiteNames = [];
   for (const suite of suites) {

@@ -58,6 +58,8 @@ async function startEmulators({ isPersistent }) {
       ...CLI_ENVIRONMENT,
       // In seconds. The default of 10 expires while Metro occupies every core.
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // In the Firestore emulator, the JVM's optimizing compiler costs more CPU time than it saves.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
       SMTP_URL,
     },
     healthUrl: `${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}/config`,

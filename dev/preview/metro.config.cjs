@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 const { mergeConfig } = require('@react-native/metro-config');
 const express = require('express');
@@ -40,6 +41,8 @@ function enhanceMiddleware(metroMiddleware) {
 }
 
 module.exports = mergeConfig(phoneConfig, {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: os.availableParallelism(),
   resolver: { platforms: ['web'], resolveRequest },
   serializer: {
     getModulesRunBeforeMainModule: () => [],
