@@ -2,6 +2,28 @@ import { defineConfig } from '@playwright/test';
 import { HOST, PREVIEW_URL } from './dev/config.js';
 import { CHROMIUM, findExecutable } from './dev/launcher/prerequisites.js';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context would load two hidden address bar pages, at about half the CPU time of the app's own load.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright's defaults, which a second --disable-features argument replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SkipListAccountsWithoutGaiaCookies',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -23,6 +45,7 @@ export default defineConfig({
       executablePath: findExecutable(CHROMIUM),
       args: [
         '--disable-background-networking',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         // Covers the browser's own requests, which Playwright's routes do not intercept.
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       ],
