@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
@@ -20,6 +20,7 @@ import { DrawerLayer } from './drawer-layer.js';
 import { GridAxes } from './grid-axes.js';
 import { useDragSelection } from './use-drag-selection.js';
 import { useDrawerPress } from './use-drawer-press.js';
+import { useViewport } from './use-viewport.js';
 import { useZoom } from './use-zoom.js';
 import { getZoomLimits } from './zoom-limits.js';
 
@@ -44,7 +45,6 @@ function ZoomHint({ limits: { viewport, content } }) {
 function ZoomableCabinet({
   layout,
   viewport,
-  isMeasured,
   onDrawerPress,
   onDragSelect,
   ...layerProps
@@ -109,15 +109,12 @@ function ZoomableCabinet({
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.viewport} collapsable={false}>
-        {/* Drawing at the estimated size first would create the surface twice. */}
-        {isMeasured && (
-          <CabinetCanvas
-            {...sharedProps}
-            viewport={viewport}
-            transform={transform}
-            layoutScale={layoutScale}
-          />
-        )}
+        <CabinetCanvas
+          {...sharedProps}
+          viewport={viewport}
+          transform={transform}
+          layoutScale={layoutScale}
+        />
         <Animated.View style={zoomStyle}>
           <View style={layoutStyle}>
             {hasAxes && (
@@ -150,26 +147,10 @@ function ZoomableCabinet({
  *   and panning then takes two fingers.
  */
 export function Cabinet(props) {
-  const windowSize = useWindowDimensions();
-  const [viewport, setViewport] = useState(null);
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A screen that is detached from the stack reports an empty layout.
-    if (layout.width > 0) {
-      setViewport({ width: layout.width, height: layout.height });
-    }
-  }
-
+  const { viewport, onLayout } = useViewport();
   return (
-    <View
-      style={[styles.container, !viewport && styles.unmeasured]}
-      onLayout={handleLayout}
-    >
-      <ZoomableCabinet
-        {...props}
-        viewport={viewport ?? windowSize}
-        isMeasured={viewport !== null}
-      />
+    <View style={styles.container} onLayout={onLayout}>
+      {viewport && <ZoomableCabinet {...props} viewport={viewport} />}
     </View>
   );
 }
@@ -177,7 +158,6 @@ export function Cabinet(props) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   hint: { position: 'absolute', bottom: SPACING.sm, userSelect: 'none' },
-  unmeasured: { opacity: 0 },
   viewport: {
     position: 'absolute',
     width: '100%',

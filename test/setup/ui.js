@@ -7,3 +7,16 @@ jest.mock(
 jest.mock('@react-native-vector-icons/material-design-icons/static', () => ({
   MaterialDesignIcons: 'Icon',
 }));
+
+// The test renderer has no layout, so a cabinet fills the window until a test fires a layout event.
+jest.mock('../../src/canvas/use-viewport.js', () => {
+  const { useWindowDimensions } = require('react-native');
+  const actual = jest.requireActual('../../src/canvas/use-viewport.js');
+  return {
+    useViewport() {
+      const windowSize = useWindowDimensions();
+      const { viewport, onLayout } = actual.useViewport();
+      return { viewport: viewport ?? windowSize, onLayout };
+    },
+  };
+});
