@@ -1,11 +1,10 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon } from './icon.js';
 import { Text } from './text.js';
 import { createThemedStyles, SIZES, SPACING } from './theme.js';
 import { Touchable } from './touchable.js';
 
 const CHIP_HEIGHT = 36;
-const HIT_SLOP = (SIZES.touchTarget - CHIP_HEIGHT) / 2;
 
 export function Chip({ label, icon, isSelected = false, ...props }) {
   const styles = useStyles();
@@ -14,19 +13,20 @@ export function Chip({ label, icon, isSelected = false, ...props }) {
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      hitSlop={HIT_SLOP}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={styles.target}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <Text
-        variant="detailStrong"
-        color={color}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text
+          variant="detailStrong"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -48,6 +48,7 @@ export function ChipRow({ isInset = false, style, children }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  target: { paddingVertical: (SIZES.touchTarget - CHIP_HEIGHT) / 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -67,9 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   insetRow: { marginHorizontal: -SPACING.lg },
-  rowContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: HIT_SLOP,
-  },
+  rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -64,17 +64,21 @@ export function Row({
   );
 }
 
+/** A switch is smaller than a touch target, so the text toggles it too. Screen readers use the switch. */
 export function SwitchRow({ value, onValueChange, ...rowProps }) {
   const { colors } = useTheme();
   return (
     <Row
       {...rowProps}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onValueChange(!value)}
       trailing={
         <Switch
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          hitSlop={SPACING.md}
           thumbColor={colors.headerText}
           trackColor={{ false: colors.textMuted, true: colors.accent }}
         />

@@ -13,6 +13,7 @@ import { Button } from '../../../src/common/button.js';
 import { ColorPicker } from '../../../src/common/color-picker.js';
 import { KeyboardSafeView } from '../../../src/common/keyboard-safe-view.js';
 import { OverlayProvider } from '../../../src/common/overlay-host.js';
+import { SwitchRow } from '../../../src/common/row.js';
 import { ServicesProvider } from '../../../src/common/services-context.js';
 import { Stepper } from '../../../src/common/stepper.js';
 import { Text } from '../../../src/common/text.js';
@@ -266,4 +267,15 @@ test('AppErrorBoundary renders its children again on "Try again"', async () => {
   await user.press(getButton('Try again'));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+test('the text of a SwitchRow toggles its switch', async () => {
+  const onValueChange = jest.fn();
+  const { user } = await renderComponent(
+    <SwitchRow title="Alerts" value={false} onValueChange={onValueChange} />,
+  );
+
+  await user.press(screen.getByText('Alerts'));
+
+  expect(onValueChange.mock.calls).toEqual([[true]]);
 });

@@ -90,7 +90,7 @@ export function ResultList({
             ))}
           </View>
           {chipSections.length > 0 && (
-            <View style={styles.row}>
+            <View style={[styles.row, styles.chipRow]}>
               {chipSections.map(section => (
                 <Chip
                   key={section.label}
@@ -125,7 +125,8 @@ export function ResultList({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  chipRow: { columnGap: SPACING.sm },
   tileRow: { gap: SPACING.xs },
   tile: {
     flexGrow: 1,

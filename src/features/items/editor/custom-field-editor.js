@@ -83,5 +83,10 @@ function DateValueField({ form, name }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  types: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  types: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
 });
