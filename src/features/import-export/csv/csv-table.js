@@ -33,8 +33,8 @@ function removeTrailingBlankRows(text, newline) {
 
 /** A list that was copied from a chat can be wrapped in Markdown fences. */
 function hasContent(cells) {
-  return cells.length === 1
-    ? hasText(cells[0]) && !cells[0].startsWith('```')
+  return hasText(cells[0])
+    ? cells.length > 1 || !cells[0].startsWith('```')
     : cells.some(hasText);
 }
 

@@ -54,6 +54,8 @@ export function collectReferences({ rows, organizers = [] }, defaultOrganizer) {
     return reference;
   }
 
+  const getReferenceByName = memoizeText(getOrganizerReference);
+
   function createDrawerReference({ drawerLabel, position }) {
     const { label, labelKey, labelCell } = getLabelFields(drawerLabel);
     const positionCell = position && parseDrawerAddress(position.address);
@@ -68,9 +70,13 @@ export function collectReferences({ rows, organizers = [] }, defaultOrganizer) {
     ) {
       return null;
     }
-    const { drawerReferences } = organizerName
-      ? getOrganizerReference(organizerName, position?.organizerId)
-      : getOrganizerReference(defaultOrganizer.name, defaultOrganizer.id);
+    const sourceId = organizerName
+      ? position?.organizerId
+      : defaultOrganizer.id;
+    const name = organizerName ?? defaultOrganizer.name;
+    const { drawerReferences } = sourceId
+      ? getOrganizerReference(name, sourceId)
+      : getReferenceByName(name);
     const key = position ? `${position.address} ${drawerLabel}` : drawerLabel;
     let reference = drawerReferences.get(key);
     if (!reference) {
