@@ -1,7 +1,8 @@
 import { createDrawerUrl } from '#domain/drawer-links';
 import { createInventory } from '../../test/factories.js';
-import { getButton, openApp, setOffline } from '../support/app.js';
+import { chooseFile, getButton, openApp, setOffline } from '../support/app.js';
 import { createUser, test } from '../support/fixtures.js';
+import { createBarcodeImage } from './barcode-image.js';
 import { captureState, captureVariants } from './capture.js';
 import {
   denyPermission,
@@ -49,6 +50,9 @@ test('the label scanner', async ({ page }) => {
   await openApp(page, await createUser({ plan: 'pro' }));
   await pressButtons(page, 'Scan');
   await captureVariants(page, 'scanner', 'Point at a drawer label');
+  await chooseFile(page, 'Choose an image to scan', await createBarcodeImage());
+  await captureState(page, 'scanner-unknown-barcode', 'Not in your inventory');
+  await pressButtons(page, 'Keep scanning');
   await denyPermission(page, 'camera');
   await pressButtons(page, 'Back', 'Scan');
   await captureState(page, 'scanner-denied', 'Camera access is off');

@@ -20,6 +20,18 @@ function createOwner() {
   return createUser({ displayName: 'Olivia Hart', inventory });
 }
 
+async function addMember(owner, member) {
+  const { email } = member;
+  await callFunction(owner, 'sharing', { action: 'inviteMember', email });
+  const { household } = await callFunction(owner, 'sharing', {
+    action: 'getHousehold',
+  });
+  await callFunction(member, 'sharing', {
+    action: 'acceptInvitation',
+    membershipId: household.members.find(other => other.email === email).id,
+  });
+}
+
 test('inviting to a household', async ({ page }) => {
   const invitee = await createUser();
   await openWorkshop(page);
@@ -57,6 +69,28 @@ test('joining a household', async ({ page }) => {
   await captureState(page, 'household-member', 'Leave household');
   await pressButtons(page, 'Leave household');
   await captureState(page, 'household-leave', 'Leave this household?');
+});
+
+test('managing a household', async ({ page }) => {
+  const owner = await createOwner();
+  const inventory = createInventory({
+    organizers: [{ id: 'sewing-box', name: 'Sewing box' }],
+  });
+  const member = await createUser({ displayName: 'Sam Okafor', inventory });
+  await addMember(owner, member);
+  await openApp(page, owner);
+  await pressButtons(page, /^Bench cabinet,/, /^A1,/, 'Move item');
+  await pressButtons(page, 'Choose drawer', 'Sewing box');
+  await pressSheetButton(page, /^A1,/);
+  await captureState(page, 'drawer-picker-copy', 'Copy there');
+  await pressSystemBack(page);
+  await pressSystemBack(page);
+  await pressButtons(page, 'Back', 'Back', 'Account', 'Household');
+  await pressButtons(page, 'Remove Sam Okafor');
+  await captureState(page, 'household-remove', 'Remove Sam Okafor?');
+  await pressSystemBack(page);
+  await pressButtons(page, 'End household');
+  await captureState(page, 'household-end', 'End this household?');
 });
 
 test('sharing an organizer', async ({ page }) => {
