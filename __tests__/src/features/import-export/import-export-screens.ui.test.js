@@ -147,6 +147,17 @@ describe('Import', () => {
     expect(screen.getByText('Lines 1, 3 combined')).toBeOnTheScreen();
   });
 
+  test('counts the drawers of an item beyond the first eight', async () => {
+    const rows = Array.from(
+      { length: 10 },
+      (_, index) => `Tape,Shed,A${index + 1}`,
+    );
+
+    await acceptMapping(['name,organizer,drawer', ...rows].join('\n'));
+
+    expect(await screen.findByText('and 2 more drawers')).toBeOnTheScreen();
+  });
+
   test('reports a file without usable rows as a failure', async () => {
     await acceptMapping('name,qty\nTape,2.5');
 

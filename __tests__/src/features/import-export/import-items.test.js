@@ -30,6 +30,32 @@ describe('rows of one item', () => {
     expect(report.importedItems).toMatchObject([{ lineNumbers: [2, 3, 4] }]);
   });
 
+  test('are told apart from rows of the same name and another brand', async () => {
+    const session = await createSessionWithItems();
+
+    const report = importText(
+      session,
+      'name,brand\nGlue,Uhu\nGlue,Pattex\nglue,UHU\nGlue,\nGlue,pattex',
+    );
+
+    expect(report.importedItems).toMatchObject([
+      { lineNumbers: [2, 4] },
+      { lineNumbers: [3, 6] },
+      { lineNumbers: [5] },
+    ]);
+  });
+
+  test('are skipped when they add up to 10 million', async () => {
+    const session = await createSessionWithItems();
+
+    const report = importText(session, 'name,qty\nNut,9000000\nNut,1000000');
+
+    expect(report).toMatchObject({
+      importedItems: [],
+      errors: [{ lineNumber: 2 }, { lineNumber: 3 }],
+    });
+  });
+
   test('expire on their earliest date', async () => {
     const session = await createSessionWithItems();
 

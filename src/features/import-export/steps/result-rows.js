@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getDrawerAddress } from '#domain/layout';
+import { formatCount } from '#domain/text';
 import { formatNumber } from '../../../common/formatting.js';
 import { Row } from '../../../common/row.js';
 import { Text } from '../../../common/text.js';
@@ -8,6 +9,7 @@ import { LocationLine } from '../../../components/location-line.js';
 import { quoteValue } from '../text-limits.js';
 
 const MAX_VISIBLE_LINE_COUNT = 8;
+const MAX_VISIBLE_PLACEMENT_COUNT = 8;
 const POSITION_NAMES = { csv: 'Line', json: 'Item' };
 
 const CHANGED_FIELD_LABELS = {
@@ -66,6 +68,7 @@ function EntryTitle({ children }) {
 }
 
 export function PlannedItemRow({ item, format, drawersById }) {
+  const hiddenCount = item.placements.length - MAX_VISIBLE_PLACEMENT_COUNT;
   return (
     <Row
       accessible
@@ -74,7 +77,7 @@ export function PlannedItemRow({ item, format, drawersById }) {
         describeLines(item.lineNumbers, format) + describeChangedFields(item)
       }
     >
-      {item.placements.map(placement => (
+      {item.placements.slice(0, MAX_VISIBLE_PLACEMENT_COUNT).map(placement => (
         <View key={placement.drawerId} style={styles.placement}>
           <View style={styles.location}>
             <LocationLine drawer={drawersById.get(placement.drawerId)} />
@@ -84,6 +87,11 @@ export function PlannedItemRow({ item, format, drawersById }) {
           </Text>
         </View>
       ))}
+      {hiddenCount > 0 && (
+        <Text variant="detail" color="textMuted">
+          and {formatCount(hiddenCount, 'more drawer')}
+        </Text>
+      )}
     </Row>
   );
 }
