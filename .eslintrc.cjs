@@ -33,6 +33,20 @@ const featureZones = featureNames.map(name => ({
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
+// React Native converts aria-* props in JavaScript, and these components skip that step.
+const UNSUPPORTED_ARIA_PROPS = [
+  {
+    propName: 'aria-label',
+    disallowedFor: ['ActivityIndicator', 'ScrollView', 'Switch'],
+    message: 'Phones ignore aria-label here. Use accessibilityLabel.',
+  },
+  {
+    propName: 'aria-live',
+    disallowedFor: ['Text'],
+    message: 'Phones ignore aria-live here. Use accessibilityLiveRegion.',
+  },
+];
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -47,6 +61,10 @@ module.exports = {
   },
   rules: {
     'react/react-in-jsx-scope': 'off',
+    'react/forbid-component-props': [
+      'error',
+      { forbid: UNSUPPORTED_ARIA_PROPS },
+    ],
     curly: 'error',
     'import/named': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],

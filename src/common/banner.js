@@ -24,7 +24,7 @@ export function Banner({
         {icon && <Icon name={icon} size={20} color={foreground} />}
         <Text
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="detail"
           color={foreground}
           style={styles.message}

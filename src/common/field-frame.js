@@ -34,7 +34,7 @@ export function FieldError({ message, style }) {
   return (
     <Text
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="detail"
       color="danger"
       style={[styles.message, style]}

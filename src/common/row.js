@@ -76,7 +76,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }) {
       onPress={() => onValueChange(!value)}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           thumbColor={colors.headerText}

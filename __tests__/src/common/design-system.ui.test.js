@@ -279,3 +279,9 @@ test('the text of a SwitchRow toggles its switch', async () => {
 
   expect(onValueChange.mock.calls).toEqual([[true]]);
 });
+
+test('a SwitchRow names its switch with the prop that phones read', async () => {
+  await renderComponent(<SwitchRow title="Alerts" value={false} />);
+
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Alerts');
+});

@@ -44,7 +44,8 @@ export function PhotoStrip({
       {isLoading && (
         <View style={styles.cell}>
           <ActivityIndicator
-            aria-label="Preparing photo"
+            accessible
+            accessibilityLabel="Preparing photo"
             color={colors.primary}
             style={styles.tile}
           />

@@ -77,7 +77,11 @@ export function LabelPreview({ job, font }) {
             isDisabled={pageIndex === 0}
             onPress={() => setRequestedPageIndex(pageIndex - 1)}
           />
-          <Text variant="detailStrong" color="textMuted" aria-live="polite">
+          <Text
+            variant="detailStrong"
+            color="textMuted"
+            accessibilityLiveRegion="polite"
+          >
             {title}
           </Text>
           <IconButton

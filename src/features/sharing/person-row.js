@@ -31,7 +31,8 @@ function RemoveButton({ label, ...action }) {
   if (pendingRequest) {
     return (
       <ActivityIndicator
-        aria-label="Removing"
+        accessible
+        accessibilityLabel="Removing"
         color={colors.primary}
         style={styles.spinner}
       />
