@@ -106,12 +106,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceInset,
   },
-  // The negative margin overlaps the buttons' empty edges and keeps the stepper compact.
   value: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    marginHorizontal: -6,
   },
 }));

@@ -62,7 +62,9 @@ export function OrganizerPanel({ editor, nameError, hasGridSize }) {
     <Panel
       heading={
         hasGridSize ? (
-          <GridSizeSteppers editor={editor} />
+          <View style={styles.gridSize}>
+            <GridSizeSteppers editor={editor} />
+          </View>
         ) : (
           <PanelHeading
             caption={formatCount(drawers.length, 'drawer')}
@@ -180,6 +182,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
   },
   fill: { flex: 1 },
+  // On a 320-point phone, both steppers fit one line only with part of the padding.
+  gridSize: { marginHorizontal: -SPACING.sm },
   options: {
     justifyContent: 'flex-end',
     minHeight: SIZES.touchTarget + SPACING.xs,

@@ -8,7 +8,7 @@ import { Text } from '../../common/text.js';
 import { SPACING } from '../../common/theme.js';
 
 // In a narrower window icons replace the captions, so both steppers keep one line.
-const MIN_CAPTION_WINDOW_WIDTH = 375;
+const MIN_CAPTION_WINDOW_WIDTH = 390;
 
 function SizeStepper({ caption, icon, label, value, onChange }) {
   const { width, fontScale } = useWindowDimensions();
@@ -19,7 +19,7 @@ function SizeStepper({ caption, icon, label, value, onChange }) {
           {caption}
         </Text>
       ) : (
-        <Icon name={icon} size={20} color="textMuted" />
+        <Icon name={icon} size={16} color="textMuted" />
       )}
       <Stepper
         label={label}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   field: { flexDirection: 'row', alignItems: 'center' },
-  caption: { marginRight: SPACING.sm },
+  caption: { marginRight: SPACING.xs },
 });
