@@ -196,3 +196,17 @@ test('accepts 50,000 rows followed by any number of blank ones', () => {
 
   expect(parseCsv(text).rows).toHaveLength(50_000);
 });
+
+test('asks no question about a stray cell far beyond the header', () => {
+  const { questions } = parseCsv(`name,brand\nA,x\nB,y${','.repeat(999)}1.000`);
+
+  expect(questions).toEqual([]);
+});
+
+test('skips a total whose id is a placeholder', () => {
+  const { errors } = parseCsv('name,qty,item_id\nNut,5,1\nTotal,5,-');
+
+  expect(errors).toMatchObject([
+    { lineNumber: 3, message: expect.stringContaining('is a total') },
+  ]);
+});

@@ -172,6 +172,21 @@ describe('a stored item', () => {
     expect(plan.errors[0].message).toContain('several drawers');
   });
 
+  test('is matched by a brand that only the second row of its id has', async () => {
+    const session = await createSessionWithItems({
+      name: 'Nut',
+      brand: 'Acme',
+    });
+    const itemId = '5b1c0c5e-8d0a-4b53-9d1f-0a6f3c2e7b41';
+
+    importText(
+      session,
+      `item_id,name,brand\n${itemId},Nut,\n${itemId},Nut,Acme`,
+    );
+
+    expect(selectItemIds(session.inventory)).toEqual(['item-1']);
+  });
+
   test('keeps the details that the file leaves blank', async () => {
     const details = { notes: 'Zinc', barcode: '0036000291452' };
     const session = await createSessionWithItems({

@@ -33,6 +33,7 @@ function removeTrailingBlankRows(text, newline) {
 
 /** A list that was copied from a chat can be wrapped in Markdown fences. */
 function hasContent(cells) {
+  // The first cell decides for nearly every row, which is faster than `some`.
   return hasText(cells[0])
     ? cells.length > 1 || !cells[0].startsWith('```')
     : cells.some(hasText);

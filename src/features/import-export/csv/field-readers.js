@@ -1,5 +1,4 @@
 import mapValues from 'lodash/mapValues.js';
-import { MAX_COLUMN_COUNT } from '../import-file.js';
 import { getCellText } from './cell-text.js';
 import { listColumns } from './column-mapping.js';
 import { createColumnParser } from './column-parser.js';
@@ -9,8 +8,8 @@ import { isDescriptionColumn } from './header-matching.js';
 import { BASIC_FIELD_NAMES, NATIVE_HEADERS } from './native-format.js';
 import { QUANTITY_FORMAT } from './quantity-format.js';
 
-// The index of a field without a column. A row with text this far right is skipped.
-const UNMAPPED_INDEX = MAX_COLUMN_COUNT;
+// The index of a field without a column. No file within the size limit has this many cells.
+const UNMAPPED_INDEX = 2 ** 29;
 
 const PARSED_FIELDS = {
   quantity: { format: QUANTITY_FORMAT, label: 'Quantity', blankValue: 1 },
@@ -67,7 +66,7 @@ export function createFieldReaders(mapping, { records, delimiter, answers }) {
   });
   return {
     indexes,
-    hasDetails: mapping.columns.some(
+    hasExtraFields: mapping.columns.some(
       ({ fieldName }) => fieldName && !BASIC_FIELD_NAMES.includes(fieldName),
     ),
     readName: createNameReader(mapping),

@@ -1,5 +1,5 @@
 import { getCellText, hasText } from './cell-text.js';
-import { checkBarcode, readDetails } from './row-details.js';
+import { applyBarcode, applyExtraFields } from './extra-fields.js';
 import { applyTextLimits } from './row-limits.js';
 
 const TOTAL_PATTERN =
@@ -45,7 +45,7 @@ export function createRowParser(
   readers,
   { columnCount, addError, addWarning },
 ) {
-  const { indexes, hasDetails, readName } = readers;
+  const { indexes, hasExtraFields, readName } = readers;
   const { parseQuantity, parseMinQuantity, parseExpiry } = readers;
 
   return function parseRow(record) {
@@ -70,8 +70,8 @@ export function createRowParser(
       notes: null,
       customFields: NO_CUSTOM_FIELDS,
     };
-    if (hasDetails) {
-      readDetails(row, cells, readers);
+    if (hasExtraFields) {
+      applyExtraFields(row, cells, readers);
     }
     const error =
       findStructureError(record, columnCount) ??
@@ -79,7 +79,7 @@ export function createRowParser(
       quantity.error ??
       minQuantity.error ??
       expiresOn.error ??
-      (row.barcode && checkBarcode(row, addWarning));
+      (hasExtraFields && applyBarcode(row, cells[indexes.barcode], addWarning));
     if (error) {
       addError(row, error);
       return null;

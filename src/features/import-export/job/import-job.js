@@ -32,7 +32,7 @@ function listSteps({ newOrganizers, categoryWrites, items }) {
     ...createSteps('categories', categoryWrites),
     ...createSteps(
       'items',
-      items.newGroups.map(items.getNewItem).concat(items.updated),
+      items.newGroups.map(items.createNewItem).concat(items.updated),
     ),
   ];
 }

@@ -1,6 +1,6 @@
 import { createMessageList } from '../message-list.js';
 import { createCategoryPlan } from './category-plan.js';
-import { listItems } from './item-lists.js';
+import { planItemLists } from './item-lists.js';
 import { matchItems } from './item-matching.js';
 import { planLocations } from './location-plan.js';
 import { groupRows } from './row-groups.js';
@@ -41,7 +41,7 @@ export function planImport(source, destination, choices = {}) {
     source.categories ?? [],
     destination.categories,
   );
-  const items = listItems(groups, matching, {
+  const items = planItemLists(groups, matching, {
     quantityMode,
     getCategoryId,
     addError: errors.addMessage,

@@ -16,35 +16,36 @@ function describeRangeError({ quantity }) {
 
 /**
  * Sorts `groups` by what importing them does. `updated`, `unchanged` and `combined`
- * hold planned items. `newGroups` holds groups, which `getNewItem` turns into planned
+ * hold planned items. `newGroups` holds groups, which `createNewItem` turns into planned
  * items when they are shown or imported: a preview shows a few of thousands.
  *
  * @param context `{ quantityMode, getCategoryId, addError, addWarning }`
  */
-export function listItems(groups, { matches, occupiedGroups }, context) {
+export function planItemLists(groups, { matches, occupiedGroups }, context) {
   const { getCategoryId, addError, addWarning } = context;
   const lists = { newGroups: [], updated: [], unchanged: [], combined: [] };
 
-  function getNewItem(group) {
+  function createNewItem(group) {
     const sourceId = occupiedGroups.has(group) ? null : group.row.itemId;
     return planNewItem(group, sourceId, context);
   }
 
   /** Returns false after reporting the rows of an item that cannot be imported. */
-  function acceptItem(item) {
-    const { name, lineNumbers, placements } = item;
+  function checkQuantities({ name, lineNumbers, placements }) {
     const invalidPlacement = placements.find(isOutOfRange);
     if (invalidPlacement) {
       const message = describeRangeError(invalidPlacement);
       for (const lineNumber of lineNumbers) {
         addError({ lineNumber, name }, message);
       }
-      return false;
     }
-    if (lineNumbers.length > 1) {
+    return !invalidPlacement;
+  }
+
+  function addIfCombined(item) {
+    if (item.lineNumbers.length > 1) {
       lists.combined.push(item);
     }
-    return true;
   }
 
   function addNewGroup(group) {
@@ -54,17 +55,23 @@ export function listItems(groups, { matches, occupiedGroups }, context) {
       getCategoryId(group.row.categoryName);
     }
     // The quantity of a single row is already checked.
-    if (!group.laterRows || acceptItem(getNewItem(group))) {
-      lists.newGroups.push(group);
+    if (group.laterRows) {
+      const item = createNewItem(group);
+      if (!checkQuantities(item)) {
+        return;
+      }
+      addIfCombined(item);
     }
+    lists.newGroups.push(group);
   }
 
   function addMatchedGroup(group, match) {
     const storedNames = Object.keys(match.item.customFields);
     group.row = limitCustomFields(group.row, storedNames, addWarning);
     const item = planStoredItem(group, match, context);
-    if (acceptItem(item)) {
+    if (checkQuantities(item)) {
       lists[item.status].push(item);
+      addIfCombined(item);
     }
   }
 
@@ -76,5 +83,5 @@ export function listItems(groups, { matches, occupiedGroups }, context) {
       addNewGroup(group);
     }
   });
-  return { ...lists, getNewItem };
+  return { ...lists, createNewItem };
 }

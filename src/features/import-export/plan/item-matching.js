@@ -81,7 +81,11 @@ function indexByIdentity(items) {
   return itemsByKey;
 }
 
-/** A code that was added in the app since the last import does not prevent a match. */
+/**
+ * Returns the items with the name, brand and code of `row`. A row without a code
+ * also matches the only item of its name and brand, whose code may have been added
+ * in the app. A row whose barcode no item has falls back to its part number.
+ */
 function listCandidates(row, itemsByKey) {
   const productKey = getProductKey(row);
   const codeKey = getCodeKey(row);

@@ -52,7 +52,11 @@ function mergeRows(base, row) {
   return { mergedRow, droppedValues };
 }
 
-/** The first item of a name is keyed by that name alone, because most names occur once. */
+/**
+ * Returns a key that is equal for rows of one name, brand and code. For speed, the
+ * first item of each name is keyed by the name alone: most names occur once, and
+ * those rows then need no key for their brand and code.
+ */
 function getIdentityKey(row, groupsByIdentity) {
   const nameKey = getNameKey(row);
   const firstRow = groupsByIdentity.get(nameKey)?.row;

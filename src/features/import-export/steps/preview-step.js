@@ -18,7 +18,7 @@ function createPreview(source, destination, choices) {
     ...choices,
     defaultOrganizer,
   });
-  const { newGroups, getNewItem, updated, unchanged, combined } = plan.items;
+  const { newGroups, createNewItem, updated, unchanged, combined } = plan.items;
   return {
     plan,
     drawersById: indexDrawers(
@@ -28,7 +28,7 @@ function createPreview(source, destination, choices) {
       {
         label: 'New',
         entries: newGroups,
-        getItem: getNewItem,
+        createItem: createNewItem,
         color: 'success',
       },
       { label: 'Updated', entries: updated, color: 'primary' },

@@ -48,8 +48,8 @@ function CountTile({ section, isSelected, onPress }) {
 
 /**
  * Shows the count of each section and lists the selected one. A section is
- * `{ label, entries, color?, getItem? }`; an entry is a message, a planned item,
- * or a value that `getItem` turns into a planned item.
+ * `{ label, entries, color?, createItem? }`; an entry is a message, a planned item,
+ * or a value that `createItem` turns into a planned item.
  * `secondarySections` appear as chips, and only when they have entries.
  */
 export function ResultList({
@@ -113,7 +113,7 @@ export function ResultList({
           <MessageRow entry={entry} format={format} />
         ) : (
           <PlannedItemRow
-            item={selectedSection.getItem?.(entry) ?? entry}
+            item={selectedSection.createItem?.(entry) ?? entry}
             format={format}
             drawersById={drawersById}
           />

@@ -1,4 +1,4 @@
-// The details of a row are its fields beyond the eight basic ones.
+// The extra fields of a row are those beyond the eight basic ones.
 
 import { quoteValue } from '../text-limits.js';
 import { isRoundedBarcode, parseBarcode } from './barcode-value.js';
@@ -22,20 +22,22 @@ function readPosition(cells, indexes) {
   );
 }
 
-/** Sets the details of `row`. Its barcode is the cell's text until `checkBarcode` runs. */
-export function readDetails(row, cells, readers) {
+/** Sets the extra fields of `row`, except for its barcode. */
+export function applyExtraFields(row, cells, readers) {
   const { indexes } = readers;
   const itemId = getCellText(cells[indexes.itemId]);
   row.itemId = itemId && !isPlaceholder(itemId) ? itemId : null;
   row.position = readPosition(cells, indexes);
-  row.barcode = getCellText(cells[indexes.barcode]);
   row.notes = readers.readNotes(cells);
   row.customFields = readers.readCustomFields(cells);
 }
 
-/** Normalizes the barcode of `row`. Returns the error that skips the row, if any. */
-export function checkBarcode(row, addWarning) {
-  const text = row.barcode;
+/** Sets the barcode of `row` from `cell`. Returns the error that skips the row, if any. */
+export function applyBarcode(row, cell, addWarning) {
+  const text = getCellText(cell);
+  if (text === null) {
+    return undefined;
+  }
   row.barcode = parseBarcode(text);
   if (row.barcode || isPlaceholder(text)) {
     return undefined;
