@@ -29,8 +29,8 @@ const CHANGE_HANDLERS = {
   removePlacement: applyRemoval,
 };
 
-// Every launch parses the whole queue again, and a compiled schema is five times
-// as fast. It is compiled on first use, so a launch with no queue does not wait.
+// Every launch parses the whole queue again, and a compiled schema is much
+// faster. It is compiled on first use, so a launch with no queue does not wait.
 const getCompiledChangeSchema = once(() => z.compile(changeSchema));
 
 function parseChange(change) {
@@ -55,6 +55,7 @@ function computeWrites(reader, group, context) {
     userId: context.userId,
     timestamp: group.updatedAt,
     commitTime: context.commitTime ?? group.updatedAt,
+    // Without a JIT, properties that follow a spread are slow to add.
     ...createWriteBuffer(reader),
   };
   for (const change of group.changes.map(parseChange)) {

@@ -5,7 +5,7 @@ function isActiveInDrawer(placement) {
   return isActive(placement) && placement.drawerId !== null;
 }
 
-/** Rules out most items cheaply, which saves a fifth of a launch with 10,000. */
+/** Rules out most items cheaply, which shortens the launch. */
 function canHaveFlag(replica, item) {
   if (item.minQuantity || item.expiresOn) {
     return true;

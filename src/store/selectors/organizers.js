@@ -15,6 +15,7 @@ export const selectOrganizer = createCachedSelector(
     const replica = findReplica(inventory, 'organizers', organizerId);
     const drawers = listActiveDrawers(replica, organizerId)
       .sort(compareByCell)
+      // Without a JIT, properties that follow a spread are slow to add.
       .map(drawer => ({ address: getDrawerAddress(drawer), ...drawer }));
     return { ...organizer, drawers };
   },
