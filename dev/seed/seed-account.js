@@ -67,9 +67,12 @@ export async function seedAccount({
   const user = { userId, email, password, displayName };
   await callFunction(user, 'accounts', { action: 'initializeAccount' });
   if (isPaidPlan(plan)) {
-    await firestore
-      .doc(`entitlements/${userId}`)
-      .set({ plan, source: 'purchase', expiresAt: null });
+    await firestore.doc(`entitlements/${userId}`).set({
+      plan,
+      source: 'purchase',
+      productId: `drawerdex.${plan}.monthly`,
+      expiresAt: null,
+    });
   }
   return user;
 }
