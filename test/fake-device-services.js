@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import memoize from 'lodash/memoize.js';
 import { createElement, useEffect, useImperativeHandle } from 'react';
-import { createEmitter } from '../src/services/emitter.js';
+import { createEmitter } from '../dev/emitter.js';
 import { createFakeFiles } from './fake-files.js';
 import { createMemoryStorage } from './memory-storage.js';
 
@@ -146,7 +146,7 @@ export function createFakeDeviceServices() {
     },
     biometrics: {
       isAvailable: createAsyncMock(true),
-      authenticate: createAsyncMock('success'),
+      authenticateUser: createAsyncMock('success'),
     },
     privacyScreen: { setEnabled: jest.fn() },
     notifications: createFakeNotifications(notificationPresses),

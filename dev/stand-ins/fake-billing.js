@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { v4 as createUuid } from 'uuid';
 import { findProduct, PRODUCTS } from '#domain/products';
-import { createEmitter } from '../../src/services/emitter.js';
+import { createEmitter } from '../emitter.js';
 
 const SUBSCRIPTION_KEY = 'subscription';
 const MONTH_COUNTS = { month: 1, year: 12 };

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter.js';
+import { createEmitter } from '../emitter.js';
 import { createDomElement } from './dom.js';
 import { getPermission, requestPermission } from './permissions.js';
 

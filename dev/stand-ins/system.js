@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/services/emitter.js';
+import { createEmitter } from '../emitter.js';
 import { isSystemSheetOpen } from '../../src/services/system-sheets.js';
 import { createDomElement, showSystemDialog } from './dom.js';
 
@@ -100,7 +100,7 @@ const BIOMETRIC_RESULTS = {
 
 export const biometrics = {
   isAvailable: async () => true,
-  async authenticate({ promptMessage }) {
+  async authenticateUser({ promptMessage }) {
     const buttonLabel = await showSystemDialog({
       title: 'Biometric prompt',
       content: promptMessage,

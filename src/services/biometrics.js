@@ -9,7 +9,7 @@ async function isAvailable() {
   return available;
 }
 
-async function authenticate({ promptMessage }) {
+async function authenticateUser({ promptMessage }) {
   try {
     if (!(await isAvailable())) {
       return 'unavailable';
@@ -24,4 +24,4 @@ async function authenticate({ promptMessage }) {
   }
 }
 
-export const biometrics = { isAvailable, authenticate };
+export const biometrics = { isAvailable, authenticateUser };

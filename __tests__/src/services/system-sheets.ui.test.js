@@ -132,8 +132,8 @@ test('printer passes a plain path to the PDF', async () => {
 
 describe('biometrics', () => {
   const { isSensorAvailable, simplePrompt } = ReactNativeBiometrics;
-  const authenticate = () =>
-    biometrics.authenticate({ promptMessage: 'Unlock' });
+  const authenticateUser = () =>
+    biometrics.authenticateUser({ promptMessage: 'Unlock' });
 
   beforeEach(() => {
     isSensorAvailable.mockResolvedValue({ available: true });
@@ -141,7 +141,7 @@ describe('biometrics', () => {
   });
 
   test('allows the passcode as a fallback', async () => {
-    await authenticate();
+    await authenticateUser();
 
     expect(simplePrompt.mock.lastCall[0]).toMatchObject({
       promptMessage: 'Unlock',
@@ -155,18 +155,18 @@ describe('biometrics', () => {
   ])('reports success=%s as %s', async (success, expected) => {
     simplePrompt.mockResolvedValue({ success });
 
-    expect(await authenticate()).toBe(expected);
+    expect(await authenticateUser()).toBe(expected);
   });
 
   test('reports a lockout as failed', async () => {
     simplePrompt.mockRejectedValue(new Error('Too many attempts'));
 
-    expect(await authenticate()).toBe('failed');
+    expect(await authenticateUser()).toBe('failed');
   });
 
   test('is unavailable on a phone without a passcode', async () => {
     isSensorAvailable.mockResolvedValue({ available: false });
 
-    expect(await authenticate()).toBe('unavailable');
+    expect(await authenticateUser()).toBe('unavailable');
   });
 });

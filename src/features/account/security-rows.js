@@ -24,7 +24,7 @@ export function AppLockRow() {
   const { showMessage } = useOverlays();
 
   async function changeAppLock(appLock) {
-    const result = await session.services.biometrics.authenticate({
+    const result = await session.services.biometrics.authenticateUser({
       promptMessage: `Turn ${appLock ? 'on' : 'off'} app lock`,
     });
     // A phone without a passcode must still be able to turn the lock off.

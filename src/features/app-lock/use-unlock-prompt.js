@@ -9,7 +9,7 @@ export function useUnlockPrompt(onUnlock) {
 
   const openPrompt = useCallback(async () => {
     setStatus('pending');
-    const result = await biometrics.authenticate({
+    const result = await biometrics.authenticateUser({
       promptMessage: 'Unlock Drawerdex',
     });
     setStatus(result);

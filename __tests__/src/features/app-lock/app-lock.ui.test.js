@@ -9,14 +9,14 @@ import { renderApp } from '../../../../test/render-app.js';
 const LOCK_HEADING = 'Drawerdex is locked';
 
 async function renderAccount({ appLock = true, promptResult, ...options }) {
-  const authenticate = jest.fn().mockResolvedValue(promptResult);
+  const authenticateUser = jest.fn().mockResolvedValue(promptResult);
   const app = await renderApp({
     profile: { appLock },
     initialRoute: { name: 'Account' },
-    services: { biometrics: { authenticate } },
+    services: { biometrics: { authenticateUser } },
     ...options,
   });
-  return { ...app, authenticate };
+  return { ...app, authenticateUser };
 }
 
 async function resumeApp({ simulate }) {
@@ -53,7 +53,7 @@ describe('on a device that has never synced', () => {
   });
 
   test('does not lock directly after the password was entered', async () => {
-    const { authenticate, user } = await renderAccount({
+    const { authenticateUser, user } = await renderAccount({
       ...options,
       isSignedIn: false,
     });
@@ -63,7 +63,7 @@ describe('on a device that has never synced', () => {
     await user.press(screen.getByRole('button', { name: 'Sign in' }));
 
     await screen.findByRole('button', { name: 'Create organizer' });
-    expect(authenticate).not.toHaveBeenCalled();
+    expect(authenticateUser).not.toHaveBeenCalled();
   });
 });
 
@@ -79,11 +79,11 @@ test.each([
 ])(
   'after the prompt result "%s", an open scanner reads %i codes',
   async (promptResult, expectedScanCount) => {
-    const { authenticate, services, user } = await renderAccount({
+    const { authenticateUser, services, user } = await renderAccount({
       promptResult: 'success',
     });
     await pressButtons(user, 'Back', 'Scan');
-    authenticate.mockResolvedValue(promptResult);
+    authenticateUser.mockResolvedValue(promptResult);
     await resumeApp(services);
 
     await act(() =>
@@ -95,34 +95,34 @@ test.each([
 );
 
 test('unlocks without a network', async () => {
-  const { authenticate, services } = await renderAccount({
+  const { authenticateUser, services } = await renderAccount({
     promptResult: 'success',
   });
   await act(() => services.simulate.setOnline(false));
 
   await resumeApp(services);
 
-  expect(authenticate).toHaveBeenCalledTimes(2);
+  expect(authenticateUser).toHaveBeenCalledTimes(2);
   expect(screen.getByText('App lock')).toBeOnTheScreen();
 });
 
 test('does not reopen a cancelled prompt', async () => {
-  const { authenticate, services } = await renderAccount({
+  const { authenticateUser, services } = await renderAccount({
     promptResult: 'cancelled',
   });
 
   await act(() => services.simulate.setAppState('inactive'));
   await act(() => services.simulate.setAppState('active'));
 
-  expect(authenticate).toHaveBeenCalledTimes(1);
+  expect(authenticateUser).toHaveBeenCalledTimes(1);
 });
 
 test('covers an open sheet and keeps Android Back from closing it', async () => {
-  const { authenticate, services, user } = await renderAccount({
+  const { authenticateUser, services, user } = await renderAccount({
     promptResult: 'success',
   });
   await user.press(screen.getByText('Retailer'));
-  authenticate.mockResolvedValueOnce('cancelled');
+  authenticateUser.mockResolvedValueOnce('cancelled');
 
   await resumeApp(services);
   await act(() => services.simulate.pressBack());
@@ -162,12 +162,12 @@ test.each([
 ])(
   'after enabling with the prompt result %s, a resume locks: %s',
   async (promptResult, isLocked) => {
-    const { authenticate, services } = await renderAccount({
+    const { authenticateUser, services } = await renderAccount({
       appLock: false,
       promptResult,
     });
     await fireEvent(screen.getByLabelText('App lock'), 'valueChange', true);
-    authenticate.mockResolvedValue('cancelled');
+    authenticateUser.mockResolvedValue('cancelled');
 
     await resumeApp(services);
 

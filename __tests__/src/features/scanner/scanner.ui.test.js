@@ -176,7 +176,7 @@ describe('drawer link', () => {
       inventory: INVENTORY,
       profile: { appLock: true },
       prepareSession: ({ services }) =>
-        services.biometrics.authenticate.mockResolvedValueOnce('cancelled'),
+        services.biometrics.authenticateUser.mockResolvedValueOnce('cancelled'),
     });
     await openLink(app, LABEL_URL);
     expect(screen.queryByText('Adhesives')).not.toBeOnTheScreen();
