@@ -1,5 +1,4 @@
 import findLastIndex from 'lodash/findLastIndex.js';
-import sumBy from 'lodash/sumBy.js';
 import Papa from 'papaparse';
 import {
   checkColumnCount,
@@ -54,7 +53,7 @@ function parseRecords(text, { delimiter, newline }) {
   let lineNumber = 1;
   data.forEach((cells, index) => {
     const lineCount = hasMultilineCells
-      ? 1 + sumBy(cells, cell => countNewlines(cell, newline))
+      ? 1 + countNewlines(cells.join(''), newline)
       : 1;
     if (hasContent(cells)) {
       const hasQuoteError = malformedIndexes.has(index);

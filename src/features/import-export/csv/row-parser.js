@@ -1,3 +1,4 @@
+import { memoizeText } from '../memoize-text.js';
 import { getCellText, hasText } from './cell-text.js';
 import { applyBarcode, applyExtraFields } from './extra-fields.js';
 import { applyTextLimits } from './row-limits.js';
@@ -48,6 +49,9 @@ export function createRowParser(
   const { indexes, hasExtraFields, readName } = readers;
   const { parseQuantity, parseMinQuantity, parseExpiry } = readers;
 
+  // Rows share one string for each repeated value, which makes later lookups faster.
+  const getSharedText = memoizeText(getCellText);
+
   return function parseRow(record) {
     const { cells, lineNumber } = record;
     const name = readName(cells);
@@ -58,9 +62,9 @@ export function createRowParser(
       lineNumber,
       name,
       brand: getCellText(cells[indexes.brand]),
-      categoryName: getCellText(cells[indexes.categoryName]),
-      organizerName: getCellText(cells[indexes.organizerName]),
-      drawerLabel: getCellText(cells[indexes.drawerLabel]),
+      categoryName: getSharedText(cells[indexes.categoryName]),
+      organizerName: getSharedText(cells[indexes.organizerName]),
+      drawerLabel: getSharedText(cells[indexes.drawerLabel]),
       quantity: quantity.value,
       minQuantity: minQuantity.value,
       expiresOn: expiresOn.value,
