@@ -1,16 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveRoutes } from '../../../../src/navigation/route-persistence.js';
 import { createSession } from '../../../../src/store/session.js';
-import { pressButtons } from '../../../../test/buttons.js';
-import { updateItem } from '../../../../test/device-edits.js';
-import { createInventory } from '../../../../test/factories.js';
 import {
   CODE,
   createFakeAccountActions,
-} from '../../../../test/fake-account-actions.js';
+  enterCode,
+  renderWithAccountActions,
+} from '../../../../test/account-screens.js';
+import { pressButtons } from '../../../../test/buttons.js';
+import { updateItem } from '../../../../test/device-edits.js';
 import { TEST_ACCOUNT } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
-import { launchApp, renderApp } from '../../../../test/render-app.js';
+import { launchApp } from '../../../../test/render-app.js';
 
 let actions;
 let server;
@@ -22,27 +23,17 @@ beforeEach(() => {
   actions = createFakeAccountActions();
 });
 
-function handleAccountsCall(data) {
-  return actions[data.action](data);
-}
-
 async function renderRoute(name, options) {
-  ({ server, services, unmount, user } = await renderApp({
-    initialRoute: name && { name },
-    inventory: createInventory({ items: [{}, {}] }),
-    functions: { accounts: handleAccountsCall },
-    ...options,
-  }));
+  ({ server, services, unmount, user } = await renderWithAccountActions(
+    actions,
+    name,
+    options,
+  ));
 }
 
 async function openAccountRow(title, options) {
   await renderRoute('Account', options);
   await user.press(screen.getByText(title));
-}
-
-async function enterCode(code) {
-  await screen.findByText(/^We sent a six-digit code/);
-  await user.paste(screen.getByLabelText('Six-digit code'), code);
 }
 
 async function enterPassword(password = TEST_ACCOUNT.password) {
@@ -151,7 +142,7 @@ describe('account deletion', () => {
   test('signs out after the password, the code and a confirmation', async () => {
     actions.initializeAccount.mockReturnValue({ isSecondFactorRequired: true });
     await enterPassword();
-    await enterCode(CODE);
+    await enterCode(user, CODE);
 
     await confirmDeletion();
 

@@ -1,18 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { writeStoredSignIn } from '../../../../src/store/auth/auth-storage.js';
-import { pressButtons } from '../../../../test/buttons.js';
-import { createInventory } from '../../../../test/factories.js';
 import {
   CODE,
   createFakeAccountActions,
-} from '../../../../test/fake-account-actions.js';
+  enterCode,
+  renderWithAccountActions,
+} from '../../../../test/account-screens.js';
+import { pressButtons } from '../../../../test/buttons.js';
 import {
   createFakeAuth,
   storeSignedInUser,
   TEST_ACCOUNT,
 } from '../../../../test/fake-auth.js';
 import { createNetworkError } from '../../../../test/fake-backend.js';
-import { renderApp } from '../../../../test/render-app.js';
 
 let actions;
 let services;
@@ -22,27 +22,13 @@ beforeEach(() => {
   actions = createFakeAccountActions();
 });
 
-function handleAccountsCall(data) {
-  return actions[data.action](data);
-}
-
 async function renderRoute(name, options) {
-  ({ services, user } = await renderApp({
-    initialRoute: name && { name },
-    inventory: createInventory({ items: [{}, {}] }),
-    functions: { accounts: handleAccountsCall },
-    ...options,
-  }));
+  ({ services, user } = await renderWithAccountActions(actions, name, options));
 }
 
 async function openAccountRow(title, options) {
   await renderRoute('Account', options);
   await user.press(screen.getByText(title));
-}
-
-async function enterCode(code) {
-  await screen.findByText(/^We sent a six-digit code/);
-  await user.paste(screen.getByLabelText('Six-digit code'), code);
 }
 
 describe('two-factor setup', () => {
@@ -54,7 +40,7 @@ describe('two-factor setup', () => {
   test('accepts a code pasted with spaces', async () => {
     await requestCode();
 
-    await enterCode(' 123 456 ');
+    await enterCode(user, ' 123 456 ');
 
     expect(
       await screen.findByText('Two-factor sign-in is on'),
@@ -65,7 +51,7 @@ describe('two-factor setup', () => {
   test('shows the remaining attempts after an incorrect code', async () => {
     await requestCode();
 
-    await enterCode('000000');
+    await enterCode(user, '000000');
 
     expect(await screen.findByText(/4 tries left/)).toBeOnTheScreen();
   });
@@ -110,7 +96,7 @@ describe('two-factor setup', () => {
     });
     await pressButtons(user, 'Turn off');
 
-    await enterCode(CODE);
+    await enterCode(user, CODE);
 
     expect(
       await screen.findByText('Two-factor sign-in is off'),
@@ -124,7 +110,7 @@ describe('two-factor setup', () => {
 test('repeats the invitation claim that was denied before the code', async () => {
   const sharing = jest.fn().mockRejectedValue(new Error('permission-denied'));
   await renderRoute(null, {
-    functions: { accounts: handleAccountsCall, sharing },
+    functions: { sharing },
     prepareSession: session =>
       writeStoredSignIn(session.services, {
         user: TEST_ACCOUNT,
@@ -134,7 +120,7 @@ test('repeats the invitation claim that was denied before the code', async () =>
   await screen.findByText(/^We sent a six-digit code/);
   sharing.mockClear();
 
-  await enterCode(CODE);
+  await enterCode(user, CODE);
 
   await waitFor(() =>
     expect(sharing).toHaveBeenCalledWith({ action: 'claimInvitations' }),
