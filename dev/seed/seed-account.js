@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import find from 'lodash/find.js';
 import { MAX_BATCH_CHANGE_COUNT } from '#domain/changes';
 import { isPaidPlan } from '#domain/plans';
+import { PRODUCTS } from '#domain/products';
 import { auth, firestore } from '../emulator-admin.js';
 import { callFunction } from '../emulator-requests.js';
 import { buildInventoryChanges } from './inventory-changes.js';
@@ -70,7 +72,7 @@ export async function seedAccount({
     await firestore.doc(`entitlements/${userId}`).set({
       plan,
       source: 'purchase',
-      productId: `drawerdex.${plan}.monthly`,
+      productId: find(PRODUCTS, { plan, period: 'month' }).productId,
       expiresAt: null,
     });
   }
