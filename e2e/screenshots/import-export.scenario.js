@@ -42,6 +42,16 @@ test('import', async ({ page }) => {
   await captureVariants(page, 'import-report', 'items imported');
 });
 
+test('import of an item in many drawers', async ({ page }) => {
+  const rows = times(10, index => `Cable tie,Shed,A${index + 1}`);
+  const file = createCsvFile(['name,organizer,drawer', ...rows].join('\n'));
+  await openApp(page, await createUser());
+  await pressButtons(page, 'Account', 'Import');
+  await chooseFile(page, 'Choose a file', file);
+  await pressButtons(page, 'Continue');
+  await captureVariants(page, 'import-combined', 'and 2 more drawers');
+});
+
 test('import at the organizer limit', async ({ page }) => {
   const file = createCsvFile('Name,Organizer,Drawer\nHose clamp,Garage,A1\n');
   await openApp(page, await createUser({ inventory: createInventory() }));

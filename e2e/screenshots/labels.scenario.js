@@ -51,7 +51,11 @@ test('the label scanner', async ({ page }) => {
   await pressButtons(page, 'Scan');
   await captureVariants(page, 'scanner', 'Point at a drawer label');
   await chooseFile(page, 'Choose an image to scan', await createBarcodeImage());
-  await captureState(page, 'scanner-unknown-barcode', 'Not in your inventory');
+  await captureVariants(
+    page,
+    'scanner-unknown-barcode',
+    'Not in your inventory',
+  );
   await pressButtons(page, 'Keep scanning');
   await denyPermission(page, 'camera');
   await pressButtons(page, 'Back', 'Scan');

@@ -20,15 +20,19 @@ function createOwner() {
   return createUser({ displayName: 'Olivia Hart', inventory });
 }
 
+function inviteMember(owner, { email }) {
+  return callFunction(owner, 'sharing', { action: 'inviteMember', email });
+}
+
 async function addMember(owner, member) {
-  const { email } = member;
-  await callFunction(owner, 'sharing', { action: 'inviteMember', email });
+  await inviteMember(owner, member);
   const { household } = await callFunction(owner, 'sharing', {
     action: 'getHousehold',
   });
   await callFunction(member, 'sharing', {
     action: 'acceptInvitation',
-    membershipId: household.members.find(other => other.email === email).id,
+    membershipId: household.members.find(other => other.email === member.email)
+      .id,
   });
 }
 
@@ -57,10 +61,7 @@ test('a household that does not load', async ({ page }) => {
 
 test('joining a household', async ({ page }) => {
   const member = await createUser();
-  await callFunction(await createOwner(), 'sharing', {
-    action: 'inviteMember',
-    email: member.email,
-  });
+  await inviteMember(await createOwner(), member);
   await openApp(page, member);
   await captureVariants(page, 'home-invitation', 'Accept');
   await pressButtons(page, 'Accept');
@@ -82,15 +83,15 @@ test('managing a household', async ({ page }) => {
   await pressButtons(page, /^Bench cabinet,/, /^A1,/, 'Move item');
   await pressButtons(page, 'Choose drawer', 'Sewing box');
   await pressSheetButton(page, /^A1,/);
-  await captureState(page, 'drawer-picker-copy', 'Copy there');
+  await captureVariants(page, 'drawer-picker-copy', 'Copy there');
   await pressSystemBack(page);
   await pressSystemBack(page);
   await pressButtons(page, 'Back', 'Back', 'Account', 'Household');
   await pressButtons(page, 'Remove Sam Okafor');
-  await captureState(page, 'household-remove', 'Remove Sam Okafor?');
+  await captureVariants(page, 'household-remove', 'Remove Sam Okafor?');
   await pressSystemBack(page);
   await pressButtons(page, 'End household');
-  await captureState(page, 'household-end', 'End this household?');
+  await captureVariants(page, 'household-end', 'End this household?');
 });
 
 test('sharing an organizer', async ({ page }) => {
